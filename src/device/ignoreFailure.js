@@ -1,0 +1,2 @@
+/** The catch handler for a native call whose failure leaves nothing to do. */
+export function ignoreFailure() {}
