@@ -1,0 +1,46 @@
+import { joinFilled } from "../../text";
+import { isFiller } from "./vocabulary";
+
+const PAIRS = ["()", "[]", '""', "“”"];
+
+/** The words as typed, with the bracket or quote that completes a pair. */
+function quote(line, words) {
+  if (words.length === 0) return "";
+  let { start } = words[0];
+  let { end } = words.at(-1);
+  const inner = line.slice(start, end);
+  for (const [open, close] of PAIRS) {
+    if (line[start - 1] === open && inner.includes(close)) start -= 1;
+    if (line[end] === close && inner.includes(open)) end += 1;
+  }
+  return line.slice(start, end);
+}
+
+/** The words between two pieces, less the fillers that lead up to the second. */
+function leftovers(words, from, to) {
+  const between = words.slice(from, to);
+  if (between.every(isFiller)) return [];
+  let end = to;
+  while (words[end] && !words[end].startsClause && isFiller(words[end - 1])) {
+    end -= 1;
+  }
+  return words.slice(from, end);
+}
+
+/** What the pieces leave of the line, as typed, with a comma for each gap. */
+export function writeNote(line, words, usedPieces) {
+  if (words.length === 0) return "";
+  const taken = usedPieces
+    .filter((piece) => !piece.staysInNote)
+    .sort((one, other) => one.from - other.from);
+  if (taken.length === 0) return line.trim();
+
+  const starts = [0, ...taken.map((piece) => piece.to)];
+  const stretches = starts.map((start, index) =>
+    leftovers(words, start, taken[index]?.from ?? words.length),
+  );
+  return joinFilled(
+    stretches.map((stretch) => quote(line, stretch)),
+    ", ",
+  );
+}
