@@ -1,0 +1,7 @@
+/** Stands for a car that only iOS's Shortcuts app can hear. */
+export const AUDIO_ONLY_CAR = {
+  deviceId: "shortcuts-automation",
+  name: "Audio-only car",
+};
+
+export const isAudioOnly = (car) => car.deviceId === AUDIO_ONLY_CAR.deviceId;

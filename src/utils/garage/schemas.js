@@ -1,0 +1,18 @@
+import { string } from "yup";
+import { countCharacters } from "../text";
+import { LIMITS } from "./code";
+import { readPart } from "./readPart";
+
+export const limitMessage = (name) =>
+  `The ${name} holds up to ${LIMITS[name]} characters. Shorten it to store it.`;
+
+export const fitsLimit = (name, text) => countCharacters(text) <= LIMITS[name];
+
+export const textSchema = (name) =>
+  string().test("fits", limitMessage(name), (text = "") =>
+    fitsLimit(name, text),
+  );
+
+/** Measures what would be stored, so a typed "Level " does not count. */
+export const partSchema = (part) =>
+  textSchema(part).transform((text) => readPart(part, text));
