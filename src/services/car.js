@@ -1,0 +1,94 @@
+import { selectCar } from "../redux/settingsSlice";
+import { readLastSavedSpot } from "../storage/spotStorage";
+import { isAudioOnly } from "../utils/car";
+import { HOUR, MINUTE, SECOND } from "../utils/time";
+import { stopAll, watchState } from "./watchState";
+
+/** A link that comes back sooner was a glitch, not the end of a drive. */
+const GLITCH_MS = 2 * SECOND;
+/** Disconnects this close together are one flapping connection. */
+const FLAPPING_MS = 2 * MINUTE;
+const OLDEST_DISCONNECT_MS = HOUR;
+
+const isWorthOffering =
+  ({ deviceId, at }) =>
+  (dispatch, getState, { clock, records }) => {
+    const car = selectCar(getState());
+    if (car?.deviceId !== deviceId || car.mode === "off") return false;
+    if (clock.now() - at > OLDEST_DISCONNECT_MS) return false;
+
+    const lastSaved = readLastSavedSpot(records);
+    return !lastSaved || at >= Date.parse(lastSaved.savedAt);
+  };
+
+function selectWatchedCarId(state) {
+  const car = selectCar(state);
+  return car && car.mode !== "off" ? car.deviceId : null;
+}
+
+/** Opens the Save route once for each time that the chosen car disconnects. */
+export function startCarWatcher(store, device, navigator) {
+  const { appState, carLink, clock } = device;
+  let waiting = null;
+  let lastOfferedAt = -Infinity;
+  let cancelGlitchWait = null;
+
+  function offerWhenFree() {
+    if (!waiting || cancelGlitchWait) return;
+    if (!appState.isInFront() || navigator.isEnteringSpot()) return;
+
+    const disconnect = waiting;
+    waiting = null;
+    if (!store.dispatch(isWorthOffering(disconnect))) return;
+    lastOfferedAt = disconnect.at;
+    navigator.open("Save", { origin: "bluetooth", disconnect });
+  }
+
+  function stopWaiting() {
+    cancelGlitchWait?.();
+    cancelGlitchWait = null;
+    waiting = null;
+  }
+
+  function handleDisconnect(disconnect) {
+    if (!store.dispatch(isWorthOffering(disconnect))) return;
+    if (disconnect.at - lastOfferedAt < FLAPPING_MS) return;
+
+    stopWaiting();
+    waiting = disconnect;
+    const glitchMsLeft = Math.max(disconnect.at + GLITCH_MS - clock.now(), 0);
+    cancelGlitchWait = clock.after(glitchMsLeft, () => {
+      cancelGlitchWait = null;
+      offerWhenFree();
+    });
+  }
+
+  function handleReconnect({ deviceId }) {
+    if (deviceId !== selectWatchedCarId(store.getState())) return;
+    stopWaiting();
+    if (!navigator.isAskingAboutCar()) return;
+    // The driver never answered, so the next disconnect may ask again.
+    lastOfferedAt = -Infinity;
+    navigator.openHome();
+  }
+
+  return {
+    /** For the link, which iOS may hold back until the phone is unlocked. */
+    reportUntimedDisconnect() {
+      const deviceId = selectWatchedCarId(store.getState());
+      handleDisconnect({ deviceId, at: clock.now(), isTimed: false });
+    },
+    stop: stopAll([
+      watchState(store, selectWatchedCarId, (deviceId) => {
+        carLink.choose(isAudioOnly({ deviceId }) ? null : deviceId);
+      }),
+      carLink.watch({
+        onDisconnect: (event) => handleDisconnect({ ...event, isTimed: true }),
+        onReconnect: handleReconnect,
+      }),
+      appState.watch(offerWhenFree),
+      navigator.watch(offerWhenFree),
+      stopWaiting,
+    ]),
+  };
+}
