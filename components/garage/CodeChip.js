@@ -1,0 +1,19 @@
+import { tagColors } from "../../src/theme/colors";
+import { abbreviateCode, speakCode } from "../../src/utils/garage/wordCode";
+import { capitalize, joinFilled } from "../../src/utils/text";
+import Chip from "../Chip";
+
+/** A code that one tap fills in, with the words that it would put in the note. */
+export default function CodeChip({ code, note, onPress }) {
+  const colorName = code.colorTag && capitalize(code.colorTag);
+  const noteText = note && `Note: ${note}`;
+
+  return (
+    <Chip
+      text={joinFilled([abbreviateCode(code), colorName, noteText])}
+      label={`Use ${joinFilled([speakCode(code), noteText], ", ")}`}
+      paint={tagColors[code.colorTag]}
+      onPress={onPress}
+    />
+  );
+}

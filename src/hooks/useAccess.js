@@ -1,0 +1,31 @@
+import { useCallback, useEffect, useState } from "react";
+import { useIsShowing } from "./useIsShowing";
+
+/**
+ * The permission of the location or camera adapter, null until it is known,
+ * and a function that asks for it.
+ */
+export function useAccess(adapter) {
+  const isShowing = useIsShowing();
+  const [access, setAccess] = useState(null);
+  const [hasAsked, setHasAsked] = useState(false);
+
+  // Read again on each return, as from the system's settings.
+  useEffect(() => {
+    if (isShowing) adapter.getAccess().then(setAccess);
+  }, [adapter, isShowing]);
+
+  const requestAccess = useCallback(async () => {
+    const answer = await adapter.requestAccess();
+    setAccess(answer);
+    setHasAsked(true);
+    return answer;
+  }, [adapter]);
+
+  // After one refusal Android would ask again, and so reports "unasked".
+  const wasJustRefused = access === "unasked" && hasAsked;
+  return [wasJustRefused ? "refused" : access, requestAccess];
+}
+
+export const givesFixes = (access) =>
+  access === "precise" || access === "approximate";
