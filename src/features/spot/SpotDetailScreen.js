@@ -1,0 +1,55 @@
+import { useSelector } from "react-redux";
+import Button from "../../../components/Button";
+import Screen from "../../../components/Screen";
+import { useDevice } from "../../context/DeviceContext";
+import { useAccess } from "../../hooks/useAccess";
+import { selectActiveSpot } from "../../redux/activeSpotSlice";
+import GarageEditor from "../garage/GarageEditor";
+import PhotoButton from "../photos/PhotoButton";
+import PhotosSection from "../photos/PhotosSection";
+import MeterSection from "../timer/MeterSection";
+import DeleteSpotButton from "./DeleteSpotButton";
+import PositionCard from "./PositionCard";
+import PositionStatus from "./PositionStatus";
+import ShareButton from "./ShareButton";
+import UpdatePositionButton from "./UpdatePositionButton";
+
+export default function SpotDetailScreen({ navigation }) {
+  const spot = useSelector(selectActiveSpot);
+  const [cameraAccess, requestCamera] = useAccess(useDevice().camera);
+  // A deleted spot's screen lives on while it slides away.
+  if (!spot) return null;
+
+  return (
+    <Screen
+      title="Your spot"
+      actions={
+        <>
+          <ShareButton spot={spot} />
+          <DeleteSpotButton spot={spot} />
+        </>
+      }
+      buttons={
+        <>
+          <PhotoButton
+            spot={spot}
+            access={cameraAccess}
+            onRequestAccess={requestCamera}
+          />
+          <Button
+            kind="main"
+            label="Done"
+            onPress={() => navigation.goBack()}
+          />
+        </>
+      }
+    >
+      <PositionStatus spot={spot} />
+      <GarageEditor spot={spot} />
+      <PhotosSection spot={spot} isCameraRefused={cameraAccess === "refused"} />
+      <MeterSection spot={spot} />
+      <PositionCard spot={spot} />
+      <UpdatePositionButton spot={spot} />
+    </Screen>
+  );
+}
