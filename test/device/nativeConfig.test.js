@@ -10,7 +10,10 @@ const resolveConfig = (mapsKey = "") =>
 
 const nameOf = (element) => element.$["android:name"];
 
-/** The permissions in the manifests of the linked libraries and modules. */
+/**
+ * The permissions in the manifests of the linked libraries and modules. What
+ * those fetch through Gradle, such as Firebase, is out of its sight.
+ */
 function libraryPermissions() {
   const { modules } = runTool("expo-modules-autolinking resolve -p android");
   const { dependencies } = runTool(
@@ -71,6 +74,10 @@ describeOnAndroid("the Android manifest", () => {
 
   test("blocks the push permission that Firebase merges in", () => {
     expect(blocked).toContain("com.google.android.c2dm.permission.RECEIVE");
+  });
+
+  test("blocks the badge permission that ShortcutBadger merges in", () => {
+    expect(blocked).toContain("android.permission.READ_APP_BADGE");
   });
 
   test("turns backup off", () => {
