@@ -7,15 +7,15 @@ const ENDING = ` ${CUT_MARK}`;
 const ROOM = LIMITS.note - ENDING.length;
 
 // Hermes has no Intl.Segmenter, so these spell out what is drawn as one.
-const FLAG = /[\u{1f1e6}-\u{1f1ff}]{2}/u.source;
+const FLAG = String.raw`[\u{1f1e6}-\u{1f1ff}]{2}`;
 const ATTACHMENTS = [
-  /\p{M}/u, // accents, vowel signs and emoji styles
-  /[\u{1f3fb}-\u{1f3ff}]/u, // skin tones
-  /[\u{e0020}-\u{e007f}]/u, // the tags of regional flags
-  /[\u1160-\u11ff]/u, // the rest of a Hangul syllable
-  /\u200d[^]?/u, // a joiner and what it joins
+  String.raw`\p{M}`, // accents, vowel signs and emoji styles
+  String.raw`[\u{1f3fb}-\u{1f3ff}]`, // skin tones
+  String.raw`[\u{e0020}-\u{e007f}]`, // the tags of regional flags
+  String.raw`[\u1160-\u11ff]`, // the rest of a Hangul syllable
+  String.raw`\u200d[^]?`, // a joiner and what it joins
 ];
-const ATTACHMENT = ATTACHMENTS.map((shape) => shape.source).join("|");
+const ATTACHMENT = ATTACHMENTS.join("|");
 const CHARACTER = new RegExp(`(?:${FLAG}|[^])(?:${ATTACHMENT})*`, "gu");
 
 function charactersThatFit(note) {

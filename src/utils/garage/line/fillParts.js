@@ -5,7 +5,7 @@ const MOST_DRAFTS = 12;
 
 /** Which kinds choose their parts first. Equals go from left to right. */
 const TURNS = [
-  ["level", "labelled", "labelledLast"],
+  ["labelled", "looselyLabelled", "labelledLast"],
   ["name", "colorName", "unlikelyName"],
   ["markedLevel", "color", "bare"],
 ];

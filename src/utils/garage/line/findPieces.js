@@ -2,63 +2,19 @@ import { bareMeanings, isMarkedLevel } from "./bareCodes";
 import {
   codeThenLabel,
   labelThenCode,
-  labelThenName,
-  nameThenLabel,
   ordinalThenLabel,
 } from "./labelledPieces";
+import {
+  labelThenNamedLevel,
+  namedLevel,
+  ordinalThenNamedLevel,
+  qualifiedLevel,
+} from "./namedLevels";
+import { labelThenName, nameThenLabel } from "./namedPieces";
 import { scan } from "./scan";
 import { GARAGES, LANDMARKS } from "./tables/context";
-import {
-  COLOR_LABELS,
-  LABELS,
-  NAMED_LEVELS,
-  NUMBERED_LEVELS,
-} from "./tables/labels";
-import {
-  isColor,
-  isDigit,
-  isFiller,
-  isIn,
-  matches,
-  ordinalValue,
-} from "./vocabulary";
-
-const isLevelLabel = (word) => isIn(word, LABELS.level);
-
-const levelPiece = (level, size) => ({
-  kind: "level",
-  size,
-  meanings: [{ level }],
-});
-
-/** "roof", "ground floor", "basement 2", "basement level 2" */
-function namedLevel([name, ...rest]) {
-  const level = NAMED_LEVELS.get(name?.key);
-  if (!level) return null;
-
-  const labels = isLevelLabel(rest[0]) ? 1 : 0;
-  const number = rest[labels];
-  if (isDigit(number) && NUMBERED_LEVELS.has(level)) {
-    return levelPiece(level + number.key, labels + 2);
-  }
-  // In "rooftop level 7", the label is the number's.
-  if (labels && !isDigit(number)) return levelPiece(level, 2);
-  return { ...levelPiece(level, 1), kind: "name" };
-}
-
-/** "level roof" */
-function labelThenNamedLevel([label, ...rest]) {
-  const piece = isLevelLabel(label) && namedLevel(rest);
-  return piece && { ...piece, size: piece.size + 1 };
-}
-
-/** "second basement" */
-function ordinalThenNamedLevel([ordinal, name, label]) {
-  const number = ordinalValue(ordinal);
-  const level = NAMED_LEVELS.get(name?.key);
-  if (!number || !NUMBERED_LEVELS.has(level)) return null;
-  return levelPiece(level + number, isLevelLabel(label) ? 3 : 2);
-}
+import { COLOR_LABELS } from "./tables/labels";
+import { isColor, isDigit, isFiller, isIn, matches } from "./vocabulary";
 
 /** "red car park" and "blue elevators" set the tag, and stay in the note. */
 function coloredPlace([color, place]) {
@@ -92,10 +48,12 @@ function bareCode([word, next]) {
   return meanings && { kind, size: 1, meanings };
 }
 
+/** The first rule to match at a word wins, so the more specific come first. */
 const RULES = [
   namedLevel,
   labelThenNamedLevel,
   ordinalThenNamedLevel,
+  qualifiedLevel,
   ordinalThenLabel,
   codeThenLabel,
   labelThenCode,

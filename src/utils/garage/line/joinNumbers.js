@@ -1,5 +1,5 @@
 import { joinWords } from "./scan";
-import { CARDINALS, MINUS_WORDS } from "./tables/numbers";
+import { CARDINALS, MINUS_WORDS, ORDINALS } from "./tables/numbers";
 import { isDigit, isIn, isLetter, isNumber, matches } from "./vocabulary";
 
 function belowHundred([first, second]) {
@@ -9,6 +9,13 @@ function belowHundred([first, second]) {
   return tens >= 20 && ones >= 1 && ones <= 9
     ? { size: 2, key: String(tens + ones) }
     : { size: 1, key: String(tens) };
+}
+
+/** "twenty-first" */
+function longOrdinal([first, second]) {
+  const tens = CARDINALS.get(first.key);
+  const ones = ORDINALS.get(second?.key);
+  return tens >= 20 && ones <= 9 && { size: 2, key: `${tens + ones}th` };
 }
 
 /** "two hundred and six" */
@@ -46,6 +53,6 @@ const slashedFloor = ([floor, letter, next]) =>
 
 /** Makes one word of a value that was said or typed in several: "minus two". */
 export function joinNumbers(words) {
-  const withDigits = joinWords(words, [hundreds, belowHundred]);
+  const withDigits = joinWords(words, [hundreds, longOrdinal, belowHundred]);
   return joinWords(withDigits, [negative, decimal, doubleLetter, slashedFloor]);
 }

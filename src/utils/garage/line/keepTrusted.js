@@ -1,4 +1,5 @@
 import { looksLikeRoad } from "./bareCodes";
+import { clauseBefore, clauseFrom } from "./scan";
 import {
   EVERYDAY_WORD,
   NOTHING,
@@ -8,14 +9,14 @@ import {
   rankBefore,
   UNKNOWN_WORD,
 } from "./surroundings";
-import { isFiller, isSymbol, matches } from "./vocabulary";
+import { isFiller, isNumber, isSymbol, matches } from "./vocabulary";
 
 const NEVER = Infinity;
 
 /** The worst that may stand before and after a piece that is on its own. */
 const NEEDS_ALONE = {
-  level: { before: UNKNOWN_WORD, after: EVERYDAY_WORD },
-  labelled: { before: UNKNOWN_WORD, after: PROPER_NAME },
+  labelled: { before: UNKNOWN_WORD, after: EVERYDAY_WORD },
+  looselyLabelled: { before: UNKNOWN_WORD, after: PROPER_NAME },
   labelledLast: { before: PARKING_TALK, after: PARKING_TALK },
   markedLevel: { before: PROPER_NAME, after: PROPER_NAME },
   colorName: { before: PROPER_NAME, after: PROPER_NAME },
@@ -27,8 +28,8 @@ const NEEDS_ALONE = {
 
 /** The same for the ends of a run of pieces, which vouch for each other. */
 const NEEDS_IN_RUN = {
-  level: { before: EVERYDAY_WORD, after: EVERYDAY_WORD },
   labelled: { before: EVERYDAY_WORD, after: EVERYDAY_WORD },
+  looselyLabelled: { before: EVERYDAY_WORD, after: EVERYDAY_WORD },
   labelledLast: { before: UNKNOWN_WORD, after: PROPER_NAME },
   markedLevel: { before: UNKNOWN_WORD, after: EVERYDAY_WORD },
   colorName: { before: UNKNOWN_WORD, after: EVERYDAY_WORD },
@@ -40,13 +41,14 @@ const NEEDS_IN_RUN = {
 
 const isWeak = ({ kind }) => ["bare", "color", "unlikelyName"].includes(kind);
 
-/** "the A40", "the red one", "by the blue lifts" and "at 5" are plain speech. */
+/** "the A40", "by the blue lifts", "near a wall" and "at 5" are plain speech. */
 function isPlainSpeech(piece, words) {
-  const word = words[piece.from];
-  if (!isWeak(piece) || word.startsClause) return false;
-  const previous = words[piece.from - 1];
-  const isTime = matches(previous, /^(at|by)$/) && matches(word, /^\d+$/);
-  return previous.key === "the" || isTime;
+  const [word, next] = clauseFrom(words, piece.from);
+  const previous = clauseBefore(words, piece.from).at(-1);
+  const isArticle =
+    word.text === "a" && next && !isNumber(next) && !isFiller(next);
+  const isCount = isNumber(word) && matches(previous, /^(at|by|and)$/);
+  return isWeak(piece) && (previous?.key === "the" || isArticle || isCount);
 }
 
 /** Gathers the pieces that have only fillers between them. */
@@ -80,6 +82,10 @@ function trimRun(run, words) {
   return run.slice(first, last + 1);
 }
 
+/** "3 C 42" and "blue 3", but not "5 Rotten Row". */
+const isBareCode = (run) =>
+  run.filter((piece) => piece.kind !== "unlikelyName").length > 1;
+
 /** Whether a weak piece is a code although it is the line's only one. */
 function standsAlone(piece, words) {
   const word = words[piece.from];
@@ -99,7 +105,7 @@ export function keepTrusted(pieces, words) {
   const trusted = runs.flat();
   const isConvincing =
     !trusted.every(isWeak) ||
-    runs.some((run) => run.length > 1) ||
+    runs.some(isBareCode) ||
     (trusted.length === 1 && standsAlone(trusted[0], words));
   return isConvincing ? trusted : [];
 }

@@ -54,10 +54,13 @@ export function scan(words, rules) {
 
 const oneWord = ([{ key }]) => ({ size: 1, key });
 
+function join([first, ...rest], key) {
+  const text = first.text + rest.map((word) => word.gap + word.text).join("");
+  return { ...first, text, key, end: (rest.at(-1) ?? first).end };
+}
+
 /** Makes one word of each match, known from then on by the match's `key`. */
 export const joinWords = (words, rules) =>
-  scan(words, [...rules, oneWord]).map(({ from, to, key }) => ({
-    ...words[from],
-    key,
-    end: words[to - 1].end,
-  }));
+  scan(words, [...rules, oneWord]).map(({ from, to, key }) =>
+    join(words.slice(from, to), key),
+  );

@@ -3,14 +3,14 @@ import { splitRunOn } from "./splitRunOn";
 import { VALUE_PREFIXES } from "./tables/labels";
 import { isIn, isSymbol, labelledPart } from "./vocabulary";
 
-const LETTERS = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/u.source;
-const MINUS = /(?<![a-z\d-])-(?=\d)/.source;
-const CURRENCY = /\p{Sc}/u.source;
+const LETTERS = String.raw`[\p{L}\p{N}][\p{L}\p{N}\p{M}]*`;
+const MINUS = String.raw`(?<![a-z\d-])-(?=\d)`;
+const CURRENCY = String.raw`\p{Sc}`;
 /** Keeps "I'm", "M&S", "2.5" and "5:30" whole. */
-const INNER_MARK = /['&]|(?<=\d)[.:](?=\d)/.source;
-const INITIALS = /(?:[a-z]\.){2,}(?!\w)/.source;
+const INNER_MARK = String.raw`['&]|(?<=\d)[.:](?=\d)`;
+const INITIALS = String.raw`(?:[a-z]\.){2,5}(?!\w)`;
 /** Emoji, with the joiners and tags that hold them together. */
-const SYMBOLS = /[\p{So}\p{Sc}][\p{So}\p{Sk}\p{M}\p{Cf}]*/u.source;
+const SYMBOLS = String.raw`[\p{So}\p{Sc}][\p{So}\p{Sk}\p{M}\p{Cf}]*`;
 
 const PLAIN_WORD = `(?:${MINUS}|${CURRENCY})?${LETTERS}(?:(?:${INNER_MARK})${LETTERS})*[%°]?`;
 const WORD = new RegExp([INITIALS, PLAIN_WORD, SYMBOLS, "#"].join("|"), "giu");

@@ -6,10 +6,10 @@ import {
   OTHER_SUBJECTS,
   POSITIONS,
   REMARKS,
-  ROUTE_WORDS,
+  OTHER_LEAD_INS,
   STREETS,
   VENUES,
-  VERBS,
+  STATEMENTS,
 } from "./tables/context";
 import { isFiller, isIn, isKnown, isName, labelledPart } from "./vocabulary";
 
@@ -25,8 +25,9 @@ function rankWord(word) {
   if (isIn(word, OTHER_SUBJECTS)) return OTHER_SUBJECT;
   if (isIn(word, GARAGES, VENUES, LANDMARKS, POSITIONS)) return PARKING_TALK;
   if (isIn(word, STREETS) || labelledPart(word)) return UNKNOWN_WORD;
-  if (isName(word))
+  if (isName(word)) {
     return /^[a-z]/.test(word.text) ? UNKNOWN_WORD : PROPER_NAME;
+  }
   return isKnown(word) || /^[a-z]/.test(word.key)
     ? EVERYDAY_WORD
     : UNKNOWN_WORD;
@@ -36,7 +37,9 @@ function rankWord(word) {
 function placesTheCar(leadIn) {
   const opening = takeWhile(leadIn, isFiller);
   const subject = leadIn.slice(opening.length);
-  if (subject.some((word) => isIn(word, VERBS, OTHER_SUBJECTS))) return false;
+  if (subject.some((word) => isIn(word, STATEMENTS, OTHER_SUBJECTS))) {
+    return false;
+  }
   return (
     [...opening, subject[0]].some((word) => isIn(word, POSITIONS)) ||
     opening.some((word) => word.key === "at") ||
@@ -49,7 +52,7 @@ export function rankBefore(words, index) {
   const leadIn = clauseBefore(words, index);
   const neighbor = dropLastWhile(leadIn, isFiller).at(-1);
   if (!neighbor) return NOTHING;
-  if (isIn(neighbor, ROUTE_WORDS, OTHER_SUBJECTS)) return OTHER_SUBJECT;
+  if (isIn(neighbor, OTHER_LEAD_INS, OTHER_SUBJECTS)) return OTHER_SUBJECT;
   if (!isIn(leadIn.at(-1), LINKS)) return rankWord(neighbor);
   return placesTheCar(leadIn) ? PROPER_NAME : EVERYDAY_WORD;
 }
@@ -59,6 +62,6 @@ export function rankAfter(words, index) {
   const sequel = clauseFrom(words, index);
   const [neighbor] = sequel;
   if (sequel.every(isFiller) || neighbor.startsClause) return NOTHING;
-  if (isIn(neighbor, VERBS)) return OTHER_SUBJECT;
+  if (isIn(neighbor, STATEMENTS)) return OTHER_SUBJECT;
   return isIn(neighbor, REMARKS) ? PARKING_TALK : rankWord(neighbor);
 }

@@ -1,5 +1,7 @@
 import { joinFilled } from "../../text";
-import { isFiller } from "./vocabulary";
+import { clauseBefore, dropLastWhile } from "./scan";
+import { LINKS } from "./tables/context";
+import { isFiller, isIn } from "./vocabulary";
 
 const PAIRS = ["()", "[]", '""', "“”"];
 
@@ -16,15 +18,17 @@ function quote(line, words) {
   return line.slice(start, end);
 }
 
-/** The words between two pieces, less the fillers that lead up to the second. */
+/** The words between two pieces, less those that lead up to the second. */
 function leftovers(words, from, to) {
   const between = words.slice(from, to);
   if (between.every(isFiller)) return [];
-  let end = to;
-  while (words[end] && !words[end].startsClause && isFiller(words[end - 1])) {
-    end -= 1;
-  }
-  return words.slice(from, end);
+  if (to === words.length) return between;
+
+  const leadIn = clauseBefore(words, to);
+  const kept = leadIn.every(isFiller)
+    ? []
+    : dropLastWhile(leadIn, (word) => isIn(word, LINKS));
+  return words.slice(from, to - leadIn.length + kept.length);
 }
 
 /** What the pieces leave of the line, as typed, with a comma for each gap. */

@@ -2,14 +2,15 @@ import { wordSet } from "./wordSet";
 
 /** Lead up to a code, and are dropped with it: "on the second floor". */
 export const LINKS = wordSet(`
-  on, in, at, the, and, is, are, near, by, beside, next to, close to
+  on, in, at, the, and, is, are, near, by, beside, next to, close to, up on,
+  down on, down in, over in
 `);
 
 /** Say nothing when they are all that is left: "OK, I parked the car". */
 export const FILLERS = wordSet(`
   i, i'm, im, i've, am, we, we're, we've, it, it's, its, my, our, car, car's,
   have, parked, left it, left the, left my, ok, okay, so, um, uh, er, just,
-  today, now, then, think, please, thanks
+  today, now, then, i think, please, thanks
 `);
 
 /** Begin a remark on where the car is: "near the lifts". */
@@ -24,7 +25,8 @@ export const POSITIONS = wordSet(`
 /** Begin any other remark that follows a code: "for 2 hours". */
 export const REMARKS = wordSet(`
   on, in, at, for, with, until, till, til, since, pay, paid, ticket, expires,
-  remember, don't, dont, take, use, tight, today, again, i think, maybe
+  remember, don't, dont, take, use, tight, today, again, i think, maybe, walk,
+  go, get, turn
 `);
 
 /** Places to park. A number or letter after one is its name: "garage 2". */
@@ -60,21 +62,22 @@ export const NUMBERED_THINGS = wordSet(`
   vitamin, form, model
 `);
 
-/** A level or row beside one of these is not the car's: "row F seat 12". */
+/** A code beside one of these is not the car's: "row F seat 12". */
 export const OTHER_SUBJECTS = wordSet(`
-  seat, seats, tickets, room, suite, ward, flat, apt, apartment, meeting, meet,
-  appointment, permit, permits, residents, housing, notice, fare, travelcard,
-  battery, fuel, oil, charge, volume, course, exam, class, not, was, were,
-  full, closed, avoid
+  seat, seats, tickets, room, suite, ward, flat, apt, apartment, permit,
+  permits, residents, housing, notice, fare, travelcard, course, exam, class
 `);
 
-/** A code after one of these is somewhere else: "the ramp to level 4". */
-export const ROUTE_WORDS = wordSet(`
-  to, from, above, below, between, past, via, toward, towards, of, for
+/** Nor is a code after one of these: "the ramp to level 4", "fuel level 2". */
+export const OTHER_LEAD_INS = wordSet(`
+  to, from, above, below, between, past, via, toward, towards, of, for, not,
+  avoid, meet, meeting, appointment, battery, fuel, oil, charge, volume
 `);
 
 /** Make a statement about what stands before them: "level 3 is full". */
-export const VERBS = wordSet("is, are, isn't, has, needs, costs, closes");
+export const STATEMENTS = wordSet(`
+  is, isn't, are, was, were, has, needs, costs, closed, full
+`);
 
 /** A number before one of these is an amount: "2 hours". */
 export const UNITS = wordSet(`
@@ -88,5 +91,5 @@ export const UNITS = wordSet(`
 /** End an address: "42 Green Street". */
 export const STREETS = wordSet(`
   street, st, road, rd, avenue, ave, lane, ln, drive, dr, boulevard, blvd, way,
-  place, square, terrace, crescent, court, parade, highway
+  place, square, terrace, crescent, court, parade, grove, gardens, highway
 `);

@@ -57,15 +57,14 @@ const BESIDE_SECTION = `
 `;
 
 const BESIDE_PILLAR = `
-  office, box, letter, letters, parcel, card, mail, lamppost, light, flag, goal,
+  box, letter, letters, parcel, card, mail, lamppost, light, flag, goal,
   fence, telegraph, utility, blind, sweet, market, trolley, cart,
   badge, window, engine, cargo, luggage, disk, rack, bars
 `;
 
 const ERRANDS = `
-  dentist, doctor, clinic, gym, bank, store, cafe, coffee, restaurant, lunch,
-  dinner, toilet, toilets, restroom, restrooms, keys, wallet, bag, bags, van,
-  game, movie, concert, show, home
+  cafe, coffee, lunch, dinner, toilet, toilets, restroom, restrooms, keys,
+  wallet, bag, bags, van, game, movie, concert, show
 `;
 
 export const EVERYDAY_WORDS = wordSet(

@@ -5,7 +5,7 @@ export const LABELS = {
   level: wordSet("level, lvl, lev, lv, floor, flr, fl, deck, storey"),
   section: wordSet("section, sect, sec, sector, row, aisle, zone, area"),
   pillar: wordSet(`
-    pillar, pil, column, col, pole, post, bay, space, spot, stall, slot, #,
+    pillar, pil, column, col, pole, post, bay, space, sp, spot, stall, slot, #,
     parking bay, parking space, parking spot, parking stall, parking slot
   `),
 };
@@ -14,6 +14,9 @@ export const LABELS = {
 export const LABELS_OF_NAMES = wordSet(
   "level, lvl, floor, deck, section, sec, sector, zone",
 );
+
+/** Labels and values that are as often plain speech: "post 2 letters". */
+export const ALSO_PLAIN_SPEECH = wordSet("post, spot, area, #, ground, a, i");
 
 /** Level labels that mean the whole garage when the line has another one. */
 export const LABELS_OF_GARAGES = wordSet("deck");
@@ -43,6 +46,9 @@ export const NAMED_LEVELS = wordMap({
 
 /** Those of which a garage can have several: "basement 2" is B2. */
 export const NUMBERED_LEVELS = new Set(["B", "LG", "M", "UG"]);
+
+/** Tell a level from another of its number: "lower level 2". */
+export const LEVEL_QUALIFIERS = wordSet("lower, upper, sub");
 
 /** Common words that are names beside this part's label: "top floor". */
 export const PLAIN_NAMES = {

@@ -1,19 +1,12 @@
-import { capitalize } from "../../text";
-import { dropLastWhile, firstMatch, takeWhile } from "./scan";
+import { firstMatch, takeWhile } from "./scan";
 import { POSITIONS, REMARKS } from "./tables/context";
-import {
-  NAME_JOINERS,
-  NAMED_LEVELS,
-  PLAIN_NAMES,
-  VALUE_PREFIXES,
-} from "./tables/labels";
+import { NAMED_LEVELS, VALUE_PREFIXES } from "./tables/labels";
 import { SPOKEN_ZEROS } from "./tables/numbers";
 import {
   isColor,
   isDigit,
   isIn,
   isLetter,
-  isName,
   isNumber,
   isShortCode,
   labelledPart,
@@ -98,26 +91,4 @@ export function codeAfter([label, ...rest]) {
   const code = firstMatch(CODE_RULES, words, labelledPart(label));
   if (!code) return capitals(label, rest);
   return { ...code, size: prefixes.length + code.size };
-}
-
-function spellName(word, index) {
-  const gap = index === 0 ? "" : word.gap.replace(/\s+/g, " ");
-  if (isIn(word, NAME_JOINERS)) return gap + word.key;
-  // "McQueen" and "E.T." keep their capitals, but "GOOFY" and "gOOfy" do not.
-  const isSpelled = /^[A-Z]([a-z]+[A-Z][a-z]+$|\.)/.test(word.text);
-  return gap + (isSpelled ? word.text : capitalize(word.key));
-}
-
-/** The name that the words begin with, as its `value` and its `size`. */
-export function nameAt(words, part) {
-  const [first] = words;
-  if (isColor(first) || isIn(first, PLAIN_NAMES[part])) {
-    return { size: 1, value: capitalize(first.key) };
-  }
-  if (!isName(first)) return null;
-
-  const isJoiner = (word) => isIn(word, NAME_JOINERS);
-  const run = takeWhile(words, (word) => isName(word) || isJoiner(word));
-  const name = dropLastWhile(run, isJoiner);
-  return { size: name.length, value: name.map(spellName).join("") };
 }
