@@ -73,6 +73,7 @@ module.exports = defineConfig([
   expo,
   {
     rules: {
+      curly: ["error", "multi-line"],
       "import/no-cycle": ["error", { ignoreExternal: true }],
       "import/no-restricted-paths": ["error", { zones }],
       "no-console": "error",

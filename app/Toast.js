@@ -45,7 +45,7 @@ export default function Toast() {
 const styles = StyleSheet.create({
   toast: {
     position: "absolute",
-    left: TOUCH_TARGET + space.sm,
+    left: space.sm,
     right: space.sm,
     pointerEvents: "none",
   },

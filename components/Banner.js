@@ -30,13 +30,22 @@ export default function Banner({ tone, icon, message, action, style }) {
 
 const styles = StyleSheet.create({
   banner: {
-    justifyContent: "center",
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignContent: "center",
     gap: space.sm,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
     borderRadius: radius.button,
     borderWidth: StyleSheet.hairlineWidth,
   },
-  line: { flexDirection: "row", alignItems: "center", gap: space.sm },
+  // A short action fits beside the message, and a longer one wraps below it.
+  line: {
+    flexGrow: 99,
+    flexBasis: "65%",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.sm,
+  },
   message: { flexShrink: 1 },
 });

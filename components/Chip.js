@@ -1,11 +1,18 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import { space, TOUCH_TARGET } from "../src/theme/sizes";
 import AppText from "./AppText";
 import Icon from "./Icon";
 import Touchable from "./Touchable";
 
-export default function Chip({ text, label = text, icon, paint, ...props }) {
+export default function Chip({
+  text,
+  detail,
+  label = text,
+  icon,
+  paint,
+  ...props
+}) {
   const { colors } = useTheme();
   const { ink, fill } = paint ?? { ink: colors.heading, fill: colors.surface };
 
@@ -19,9 +26,16 @@ export default function Chip({ text, label = text, icon, paint, ...props }) {
       {...props}
     >
       {icon && <Icon name={icon} size={18} color={ink} />}
-      <AppText kind="smallLabel" color={ink} style={styles.text}>
-        {text}
-      </AppText>
+      <View style={styles.text}>
+        <AppText kind="smallLabel" color={ink}>
+          {text}
+        </AppText>
+        {Boolean(detail) && (
+          <AppText kind="detail" color={ink}>
+            {detail}
+          </AppText>
+        )}
+      </View>
     </Touchable>
   );
 }
@@ -38,5 +52,5 @@ const styles = StyleSheet.create({
     borderRadius: TOUCH_TARGET / 2,
     borderWidth: 1,
   },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, alignItems: "center" },
 });

@@ -17,6 +17,16 @@ window.addEventListener("pagehide", () =>
 const device = createStandIns(world);
 setInterval(() => device.clock.advance(TICK_MS), TICK_MS);
 
+// A finger that swipes a row does not also tap it, but a mouse would.
+let pressedAtX = 0;
+window.addEventListener("pointerdown", ({ x }) => (pressedAtX = x), true);
+window.addEventListener("click", ignoreAfterSwipe, true);
+
+function ignoreAfterSwipe(click) {
+  const isSwipe = click.detail > 0 && Math.abs(click.x - pressedAtX) > 20;
+  if (isSwipe) click.stopPropagation();
+}
+
 const App = createApp(device);
 
 registerRootComponent(() => (

@@ -38,7 +38,7 @@ export default function TextField({
         submitBehavior="blurAndSubmit"
         maxFontSizeMultiplier={2}
         style={[styles.input, { backgroundColor: colors.surface }]}
-        outlineStyle={[styles.outline, error && styles.errorEdge]}
+        outlineStyle={[styles.outline, error && { borderLeftWidth: 5 }]}
         {...props}
       />
       <FieldError message={error} />
@@ -50,5 +50,4 @@ const styles = StyleSheet.create({
   field: { gap: space.sm },
   input: { minHeight: TOUCH_TARGET },
   outline: { borderRadius: radius.field },
-  errorEdge: { borderLeftWidth: 5 },
 });

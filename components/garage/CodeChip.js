@@ -7,10 +7,14 @@ import Chip from "../Chip";
 export default function CodeChip({ code, note, onPress }) {
   const colorName = code.colorTag && capitalize(code.colorTag);
   const noteText = note && `Note: ${note}`;
+  const [text, ...details] = [abbreviateCode(code), colorName, noteText].filter(
+    Boolean,
+  );
 
   return (
     <Chip
-      text={joinFilled([abbreviateCode(code), colorName, noteText])}
+      text={text}
+      detail={joinFilled(details)}
       label={`Use ${joinFilled([speakCode(code), noteText], ", ")}`}
       paint={tagColors[code.colorTag]}
       onPress={onPress}

@@ -32,12 +32,14 @@ export default function GarageSign({
 
   const { ink, fill } = paintFor(spot.colorTag, colors);
   const levelSize = LEVEL_SIZES[size];
-  const sizes = fitColumns(spot, parts, {
+  const columns = fitColumns(spot, parts, {
     width,
     padding: 2 * PART_INSET,
     levelSize,
     fontScale,
   });
+  // The editor keeps its height as values grow, so the keys stay put.
+  const tallestSize = isEditor ? levelSize * fontScale : columns?.[0]?.fontSize;
   const colorName = spot.colorTag ?? (isEditor ? "No color" : null);
   const asOneSentence = {
     accessible: true,
@@ -54,18 +56,17 @@ export default function GarageSign({
       {...(!isEditor && asOneSentence)}
     >
       <View
-        style={sizes && styles.columns}
+        style={columns && styles.columns}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       >
-        {parts.map((part) => (
+        {parts.map((part, index) => (
           <SignPart
             key={part}
             part={part}
             value={spot[part]}
             ink={ink}
-            fontSize={sizes?.[part]}
-            // The editor keeps its height as values grow, so the keys stay put.
-            tallestSize={isEditor ? levelSize * fontScale : sizes?.[parts[0]]}
+            column={columns?.[index]}
+            tallestSize={tallestSize}
             isSelected={part === selectedPart}
             onSelect={onSelectPart}
           />

@@ -8,6 +8,9 @@ import Touchable from "../Touchable";
 // The gaps belong to the keys, so six across are still 48 wide at 320 dp.
 const HALF_GAP = 3;
 
+// A key cannot widen, so its label grows with the text size only while it fits.
+const LARGEST_SCALE_BY_LENGTH = { 1: 2, 2: 1.5 };
+
 export default function Keypad({ rows, onPress }) {
   return (
     <View style={styles.keypad}>
@@ -51,7 +54,7 @@ function Key({
           <AppText
             kind={label.length > 2 ? "smallLabel" : "heading"}
             numberOfLines={1}
-            adjustsFontSizeToFit
+            maxFontSizeMultiplier={LARGEST_SCALE_BY_LENGTH[label.length] ?? 1}
           >
             {label}
           </AppText>

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { radius, space } from "../../src/theme/sizes";
 import { PART_NAMES } from "../../src/utils/garage/code";
-import { COLUMN_SHARES } from "../../src/utils/garage/signLayout";
 import AppText from "../AppText";
 import Touchable from "../Touchable";
 
@@ -9,20 +8,19 @@ const RING_WIDTH = 3;
 const LINE_HEIGHT = 1.2;
 export const PART_INSET = space.sm + 1;
 
-/** A caption over a value: a column, or with no `fontSize` a row that wraps. */
+/** A caption over a value: a column, or with no `column` a row that wraps. */
 export default function SignPart({
   part,
   value,
   ink,
-  fontSize,
+  column,
   tallestSize,
   isSelected,
   onSelect,
 }) {
-  const isColumn = fontSize !== undefined;
   const style = [
     styles.part,
-    isColumn && { flex: COLUMN_SHARES[part] },
+    column ? { flexGrow: 1, width: column.width } : styles.row,
     isSelected && { borderColor: ink },
   ];
   const content = (
@@ -34,10 +32,13 @@ export default function SignPart({
         kind={part === "level" ? "title" : "heading"}
         color={ink}
         // A column's size already includes the phone's text scale.
-        allowFontScaling={!isColumn}
+        allowFontScaling={!column}
         style={[
           styles.value,
-          isColumn && { fontSize, lineHeight: tallestSize * LINE_HEIGHT },
+          column && {
+            fontSize: column.fontSize,
+            lineHeight: tallestSize * LINE_HEIGHT,
+          },
         ]}
       >
         {value || "–"}
@@ -66,5 +67,12 @@ const styles = StyleSheet.create({
     borderWidth: RING_WIDTH,
     borderColor: "transparent",
   },
-  value: { textAlign: "left" },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: space.md,
+  },
+  value: { maxWidth: "100%", textAlign: "left" },
 });

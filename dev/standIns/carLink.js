@@ -1,7 +1,8 @@
 import { Platform } from "react-native";
-import { askPermission } from "./world";
+import { createPermission } from "./permission";
 
 export function createCarLink(world, appState) {
+  const permission = createPermission(world, "bluetooth", appState);
   let watcher = null;
 
   // A disconnect waits, behind a notification, until the app is in front.
@@ -17,8 +18,9 @@ export function createCarLink(world, appState) {
   return {
     hearsAudioCars: Platform.OS === "android",
     async listCars() {
-      if (askPermission(world, "bluetooth") === "refused")
+      if ((await permission.requestAccess()) === "refused") {
         return { status: "refused", cars: [] };
+      }
       if (!world.isBluetoothOn) return { status: "off", cars: [] };
       return { status: "ready", cars: world.cars };
     },

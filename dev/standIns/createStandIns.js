@@ -7,6 +7,7 @@ import { createKeyValue } from "./keyValue";
 import { createLocation } from "./location";
 import MapView from "./MapView";
 import { createNotifier } from "./notifier";
+import { createPermission } from "./permission";
 import { createPhotoFiles } from "./photoFiles";
 import { createEntrance } from "./signal";
 import {
@@ -15,7 +16,6 @@ import {
   createNetwork,
   createSystem,
 } from "./system";
-import { createPermission } from "./world";
 
 /** A device of stand-ins. Each has, after its adapter's calls, some to drive it. */
 export function createStandIns(world) {
@@ -24,7 +24,7 @@ export function createStandIns(world) {
 
   return {
     appState,
-    camera: createPermission(world, "camera"),
+    camera: createPermission(world, "camera", appState),
     carLink: createCarLink(world, appState),
     clock,
     exactAlarms: {
@@ -37,7 +37,7 @@ export function createStandIns(world) {
     links: createEntrance(),
     location: createLocation(world, { appState, clock }),
     network: createNetwork(world),
-    notifier: createNotifier(world, clock),
+    notifier: createNotifier(world, { appState, clock }),
     photoFiles: createPhotoFiles(world),
     router: null,
     shortcuts: createEntrance(),

@@ -1,8 +1,8 @@
 import { toRadians } from "../../src/utils/geo/angles";
 import { METERS_PER_DEGREE_LAT } from "../../src/utils/geo/greatCircle";
 import { SECOND } from "../../src/utils/time";
+import { createPermission } from "./permission";
 import { createSignal } from "./signal";
-import { askPermission } from "./world";
 
 // As on a real phone, a watch's first fixes are poor.
 const WARM_UP_ACCURACIES_M = [65, 18];
@@ -13,6 +13,7 @@ export const placeAway = ({ lat, lng }, { north = 0, east = 0 }) => ({
 });
 
 export function createLocation(world, { appState, clock }) {
+  const permission = createPermission(world, "location", appState);
   const sensors = {
     precise: createSignal(),
     rough: createSignal(),
@@ -20,9 +21,10 @@ export function createLocation(world, { appState, clock }) {
   };
   const isAllowed = () => world.location === "granted" && !world.isLocationOff;
 
-  async function getAccess() {
+  async function readAccess(readPermission) {
     if (world.isLocationOff) return "off";
-    if (world.location !== "granted") return world.location;
+    const access = await readPermission();
+    if (access !== "granted") return access;
     return world.isLocationPrecise ? "precise" : "approximate";
   }
 
@@ -31,8 +33,9 @@ export function createLocation(world, { appState, clock }) {
     const unwatch = sensor.watch(onFix);
     const cancel = clock.every(SECOND, () => {
       // Android pauses a watch in the background, and reports no errors.
-      if (!isAllowed() || !appState.isInFront() || world.accuracyM === null)
+      if (!isAllowed() || !appState.isInFront() || world.accuracyM === null) {
         return;
+      }
       const bestM = world.isLocationPrecise ? world.accuracyM : 2000;
       const accuracyM = Math.max(bestM, warmUp.shift() ?? 0);
       world.lastKnownFix = { ...world.place, accuracyM, at: world.now };
@@ -49,11 +52,8 @@ export function createLocation(world, { appState, clock }) {
   }
 
   return {
-    getAccess,
-    requestAccess() {
-      askPermission(world, "location");
-      return getAccess();
-    },
+    getAccess: () => readAccess(permission.getAccess),
+    requestAccess: () => readAccess(permission.requestAccess),
     turnOn: () => world.handedOver.push("location settings"),
     watchPrecise: (onFix) => watchFixes(sensors.precise, onFix),
     watchRough: (onFix) => watchFixes(sensors.rough, onFix),

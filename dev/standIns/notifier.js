@@ -1,9 +1,9 @@
 import uuid from "react-native-uuid";
 import { HOUR } from "../../src/utils/time";
+import { createPermission } from "./permission";
 import { createEntrance } from "./signal";
-import { createPermission } from "./world";
 
-export function createNotifier(world, clock) {
+export function createNotifier(world, { appState, clock }) {
   const taps = createEntrance();
 
   function unschedule(id) {
@@ -25,7 +25,7 @@ export function createNotifier(world, clock) {
   world.scheduledReminders.forEach(deliverWhenDue);
 
   return {
-    ...createPermission(world, "notifications"),
+    ...createPermission(world, "notifications", appState),
     async schedule(at, title, body) {
       if (world.notifications !== "granted") return null;
       const reminder = {

@@ -26,6 +26,7 @@ export const createWorld = (changes) => ({
   notifications: "unasked",
   bluetooth: "unasked",
   answerWhenAsked: "granted",
+  asked: [],
   areExactAlarmsAllowed: true,
 
   cars: CARS,
@@ -40,15 +41,4 @@ export const createWorld = (changes) => ({
   deliveredReminders: [],
   handedOver: [],
   ...changes,
-});
-
-/** The system asks only once. After that, it repeats the answer. */
-export function askPermission(world, name) {
-  if (world[name] === "unasked") world[name] = world.answerWhenAsked;
-  return world[name];
-}
-
-export const createPermission = (world, name) => ({
-  getAccess: async () => world[name],
-  requestAccess: async () => askPermission(world, name),
 });

@@ -4,6 +4,7 @@ import NativeMap, { Marker, Polyline } from "react-native-maps";
 
 const CENTER = { x: 0.5, y: 0.5 };
 const DASHES = [12, 10];
+const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 
 const toCoordinate = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
 
@@ -13,7 +14,7 @@ export default function MapView({ isDark, ...props }) {
   return <ThemedMap key={scheme} scheme={scheme} {...props} />;
 }
 
-function ThemedMap({ region, markers, line, scheme, mapStyle }) {
+function ThemedMap({ region, markers, line, scheme, mapStyle, bottomInset }) {
   const { lat, lng, latSpan, lngSpan } = region;
   const wantedRegion = useMemo(
     () => ({
@@ -30,16 +31,18 @@ function ThemedMap({ region, markers, line, scheme, mapStyle }) {
 
   useEffect(() => {
     // Android drops a move that is asked for before the map is ready.
-    if (isReady && wantedRegion !== initialRegion) {
-      mapRef.current.animateToRegion(wantedRegion);
-    }
-  }, [isReady, wantedRegion, initialRegion]);
+    if (isReady) mapRef.current.animateToRegion(wantedRegion);
+  }, [bottomInset, isReady, wantedRegion]);
+
+  // Android crashes on padding that is set before the map is ready.
+  const padding = isReady ? { ...NO_PADDING, bottom: bottomInset } : undefined;
 
   return (
     <NativeMap
       ref={mapRef}
       style={styles.map}
       initialRegion={initialRegion}
+      mapPadding={padding}
       userInterfaceStyle={scheme}
       customMapStyle={mapStyle}
       toolbarEnabled={false}

@@ -1,19 +1,27 @@
 import { useCallback, useEffect, useState } from "react";
+import { useDevice } from "../context/DeviceContext";
+import { SECOND } from "../utils/time";
 import { useIsShowing } from "./useIsShowing";
 
 /**
- * The permission of the location or camera adapter, null until it is known,
- * and a function that asks for it.
+ * The permission of the "location" or "camera" adapter, null until it is
+ * known, and a function that asks for it.
  */
-export function useAccess(adapter) {
+export function useAccess(adapterName) {
+  const { clock, [adapterName]: adapter } = useDevice();
   const isShowing = useIsShowing();
   const [access, setAccess] = useState(null);
   const [hasAsked, setHasAsked] = useState(false);
+  const isOff = access === "off";
 
   // Read again on each return, as from the system's settings.
   useEffect(() => {
-    if (isShowing) adapter.getAccess().then(setAccess);
-  }, [adapter, isShowing]);
+    if (!isShowing) return;
+    const read = () => adapter.getAccess().then(setAccess);
+    read();
+    // Android's quick settings turn location on without the app ever leaving.
+    if (isOff) return clock.every(SECOND, read);
+  }, [adapter, clock, isOff, isShowing]);
 
   const requestAccess = useCallback(async () => {
     const answer = await adapter.requestAccess();

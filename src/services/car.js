@@ -7,7 +7,7 @@ import { stopAll, watchState } from "./watchState";
 /** A link that comes back sooner was a glitch, not the end of a drive. */
 const GLITCH_MS = 2 * SECOND;
 /** Disconnects this close together are one flapping connection. */
-const FLAPPING_MS = 2 * MINUTE;
+const FLAPPING_MS = MINUTE;
 const OLDEST_DISCONNECT_MS = HOUR;
 
 const isWorthOffering =

@@ -9,8 +9,9 @@ export const startTimer =
   (dispatch, getState, { clock }) => {
     const endsAt = toIso(clock.now() + durationMin * MINUTE);
     const timer = { durationMin, endsAt };
-    if (dispatch(changeSpot(spot.id, { timer })))
+    if (dispatch(changeSpot(spot.id, { timer }))) {
       dispatch(askForNotifications());
+    }
   };
 
 export const extendTimer =

@@ -40,6 +40,11 @@ export const deleteStrandedPhotos =
     dispatch(tidyUp(() => photoFiles.discardAllShots()));
   };
 
+export const discardShot =
+  (shotUri) =>
+  (dispatch, getState, { photoFiles }) =>
+    dispatch(tidyUp(() => photoFiles.discard(shotUri)));
+
 const attachPhoto =
   ({ spotId, name }) =>
   (dispatch, getState) => {
@@ -58,7 +63,7 @@ export const keepPhoto =
       dispatch(attachPhoto(photo));
     } catch {
       dispatch(photoFailed());
-      photoFiles.discard(shotUri);
+      dispatch(discardShot(shotUri));
     }
     dispatch(settleLoosePhotos([photo]));
   };

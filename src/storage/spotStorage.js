@@ -25,7 +25,8 @@ export function listSpotIds(records) {
     .map((key) => key.slice(SPOT_PREFIX.length));
 }
 
-export const writeActiveSpotId = (records, id) => records.write(ACTIVE_KEY, id);
+export const writeActiveSpotId = (records, id) =>
+  records.overwrite(ACTIVE_KEY, id, isText);
 
 /** The spot that was saved last, whether or not it has ended since. */
 export function readLastSavedSpot(records) {

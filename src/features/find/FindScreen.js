@@ -26,9 +26,9 @@ export default function FindScreen({ navigation }) {
 
 function Find({ spot, navigation }) {
   const dispatch = useDispatch();
-  const { location, system } = useDevice();
+  const { system } = useDevice();
   const isShowing = useIsShowing();
-  const [access, requestAccess] = useAccess(location);
+  const [access, requestAccess] = useAccess("location");
   const canGuide = hasPosition(spot) && givesFixes(access);
   const walk = useWalk(spot, canGuide);
   const isUpToTheCode = !hasPosition(spot) || walk?.nearness === "inside";

@@ -57,7 +57,7 @@ export default function Guidance({ spot, walk, canGuide }) {
 function whatToLookFor(spot) {
   if (hasCode(spot)) return `Look for ${speakCode(spot)}.`;
   if (spot.address) return `Look near ${spot.address}.`;
-  return spot.photoNames.length > 0 ? "Go by your photos." : "Look around you.";
+  return spot.photoNames.length > 0 ? "Go by your photos." : "";
 }
 
 function Notice(explanation) {

@@ -23,8 +23,9 @@ export function useHeading() {
       }),
       // Android goes silent when the phone stops turning, so a clock drives it.
       clock.every(TICK_MS, () => {
-        if (latest !== null)
+        if (latest !== null) {
           setHeading(Math.round(smooth(latest, clock.now())));
+        }
       }),
     ]);
   }, [clock, isShowing, location]);

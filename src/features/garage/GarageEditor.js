@@ -5,6 +5,7 @@ import StoredTextField from "../../../components/forms/StoredTextField";
 import ColorPicker from "../../../components/garage/ColorPicker";
 import GarageSign from "../../../components/garage/GarageSign";
 import { useDevice } from "../../context/DeviceContext";
+import { toastShown } from "../../redux/toastSlice";
 import { changeSpot } from "../../services/changeSpot";
 import { space } from "../../theme/sizes";
 import {
@@ -16,7 +17,11 @@ import {
   changesForVisit,
   withLevelColor,
 } from "../../utils/garage/recallGarage";
-import { textSchema } from "../../utils/garage/schemas";
+import {
+  fitsLimit,
+  limitMessage,
+  textSchema,
+} from "../../utils/garage/schemas";
 import { speakCode } from "../../utils/garage/wordCode";
 import GarageLine from "./GarageLine";
 import PartKeys from "./PartKeys";
@@ -52,6 +57,10 @@ export default function GarageEditor({ spot }) {
 
   function handleKey(key) {
     const result = pressKey(key, spot[part], cursor);
+    if (!fitsLimit(part, result.value)) {
+      dispatch(toastShown(limitMessage(part), "warning"));
+      return;
+    }
     if (result.value !== spot[part] && !edit({ [part]: result.value })) return;
     moveCursor(result.cursor);
     system.announce(speakKeyResult(key, part, result));

@@ -41,5 +41,6 @@ export default function HomeScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   body: { flex: 1, justifyContent: "flex-end" },
-  card: { maxHeight: "100%", padding: space.md },
+  // Google's map throws if it has to fit a region into no room at all.
+  card: { maxHeight: "92%", padding: space.md },
 });

@@ -6,7 +6,7 @@ import { useIsShowing } from "../../hooks/useIsShowing";
 /** Roughly where the driver is, at little cost to the battery. Never prompts. */
 export function useRoughFix(isWanted) {
   const { location } = useDevice();
-  const [access] = useAccess(location);
+  const [access] = useAccess("location");
   const isWatching = useIsShowing() && isWanted && givesFixes(access);
   const [fix, setFix] = useState(null);
 

@@ -1,9 +1,10 @@
 import { useEffect, useRef, useState } from "react";
-import { useDevice } from "../../context/DeviceContext";
+import { useDispatch } from "react-redux";
+import { discardShot } from "../../services/photos";
 
 /** The shot under review. Its file goes when it is replaced or the screen closes. */
 export function useShot() {
-  const { photoFiles } = useDevice();
+  const dispatch = useDispatch();
   const [shotUri, setShotUri] = useState(null);
   const isOpen = useRef(false);
 
@@ -11,13 +12,13 @@ export function useShot() {
     isOpen.current = true;
     return () => {
       isOpen.current = false;
-      if (shotUri) photoFiles.discard(shotUri);
+      if (shotUri) dispatch(discardShot(shotUri));
     };
-  }, [photoFiles, shotUri]);
+  }, [dispatch, shotUri]);
 
   function setShot(uri) {
     if (isOpen.current) setShotUri(uri);
-    else photoFiles.discard(uri);
+    else dispatch(discardShot(uri));
   }
 
   return [shotUri, setShot];

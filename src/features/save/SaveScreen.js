@@ -9,9 +9,9 @@ import Waiting from "./Waiting";
 /** Every way to park comes here: it settles location, then asks, then saves. */
 export default function SaveScreen({ route }) {
   const { origin, disconnect } = route.params;
-  const { clock, location } = useDevice();
+  const { clock } = useDevice();
   const [openedAt] = useState(() => clock.now());
-  const [access, requestAccess] = useAccess(location);
+  const [access, requestAccess] = useAccess("location");
   const [acceptedProblem, setAcceptedProblem] = useState(null);
 
   if (access === null) return <Waiting />;

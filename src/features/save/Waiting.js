@@ -6,7 +6,7 @@ export default function Waiting() {
     <Screen title="Park Here">
       <Explanation
         icon="map-marker-plus"
-        title="One moment"
+        title="Mark your spot"
         message="Stay by the car."
       />
     </Screen>

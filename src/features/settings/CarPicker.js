@@ -16,8 +16,9 @@ function problemWith({ status, cars }, { carLink, system }) {
       action: { label: "Open settings", onPress: () => system.openSettings() },
     };
   }
-  if (status === "off")
+  if (status === "off") {
     return { message: "Bluetooth is off. Turn it on, then look again." };
+  }
   if (status === "ready" && cars.length === 0) {
     const remedy = carLink.hearsAudioCars
       ? "Pair your car in your phone's Bluetooth settings"

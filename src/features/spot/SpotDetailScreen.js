@@ -1,7 +1,6 @@
 import { useSelector } from "react-redux";
 import Button from "../../../components/Button";
 import Screen from "../../../components/Screen";
-import { useDevice } from "../../context/DeviceContext";
 import { useAccess } from "../../hooks/useAccess";
 import { selectActiveSpot } from "../../redux/activeSpotSlice";
 import GarageEditor from "../garage/GarageEditor";
@@ -16,7 +15,7 @@ import UpdatePositionButton from "./UpdatePositionButton";
 
 export default function SpotDetailScreen({ navigation }) {
   const spot = useSelector(selectActiveSpot);
-  const [cameraAccess, requestCamera] = useAccess(useDevice().camera);
+  const [cameraAccess, requestCamera] = useAccess("camera");
   // A deleted spot's screen lives on while it slides away.
   if (!spot) return null;
 

@@ -2,7 +2,6 @@ import { useDispatch, useSelector } from "react-redux";
 import AskFirst from "../../../components/AskFirst";
 import Button from "../../../components/Button";
 import Row from "../../../components/Row";
-import { useDevice } from "../../context/DeviceContext";
 import { useAccess } from "../../hooks/useAccess";
 import { selectLocating } from "../../redux/activeSpotSlice";
 import { updatePosition } from "../../services/locator";
@@ -12,7 +11,7 @@ import LocationBanner from "../save/LocationBanner";
 export default function UpdatePositionButton({ spot }) {
   const dispatch = useDispatch();
   const isLocating = useSelector(selectLocating) !== null;
-  const [access, requestAccess] = useAccess(useDevice().location);
+  const [access, requestAccess] = useAccess("location");
   if (!isWeak(spot)) return null;
 
   return (

@@ -1,4 +1,5 @@
 import { formatAccuracy } from "../../utils/formatDistance";
+import { hasCode } from "../../utils/garage/code";
 import { hasPosition, isWeak } from "../../utils/geo/position";
 
 const ASK_FOR_CODE = "Add the level, section and a pillar photo.";
@@ -21,12 +22,15 @@ export function locatingBanner(spot, units) {
 }
 
 export function settledBanner(spot, units) {
-  if (!hasPosition(spot))
+  if (!hasPosition(spot)) {
     return { ...WEAK_BANNER, message: `No GPS. ${ASK_FOR_CODE}` };
+  }
   if (isWeak(spot)) return WEAK_BANNER;
+
+  const saved = `Position saved, ${formatAccuracy(spot, units)}.`;
   return {
     tone: "success",
     icon: "check-circle-outline",
-    message: `Position saved, ${formatAccuracy(spot, units)}. In a garage? Add its code too.`,
+    message: hasCode(spot) ? saved : `${saved} In a garage? Add its code too.`,
   };
 }

@@ -81,7 +81,7 @@ export function keyRows(cursor, levelPad) {
     case "digits":
       return [...DIGIT_ROWS, [{ ...LETTERS_KEY, span: 3 }, ...controls]];
     case "letters":
-      return inRows([...LETTER_KEYS, ...controls], 6);
+      return inRows([...LETTER_KEYS, DIGITS_KEY, ...controls], 6);
     case "sections":
       return inRows([...SECTION_KEYS, ...controls], 6);
     default:

@@ -4,13 +4,15 @@ import { LIMITS } from "./code";
 import { readPart } from "./readPart";
 
 export const limitMessage = (name) =>
-  `The ${name} holds up to ${LIMITS[name]} characters. Shorten it to store it.`;
+  `The ${name} holds up to ${LIMITS[name]} characters.`;
 
 export const fitsLimit = (name, text) => countCharacters(text) <= LIMITS[name];
 
 export const textSchema = (name) =>
-  string().test("fits", limitMessage(name), (text = "") =>
-    fitsLimit(name, text),
+  string().test(
+    "fits",
+    `${limitMessage(name)} Shorten it to store it.`,
+    (text = "") => fitsLimit(name, text),
   );
 
 /** Measures what would be stored, so a typed "Level " does not count. */

@@ -1,8 +1,6 @@
-export const COLUMN_SHARES = { level: 1.2, section: 1, pillar: 1 };
-
-const BESIDE_LEVEL = 0.8;
+const BESIDE_LEVEL = 0.75;
 const SMALLEST_LEVEL_SIZE = 22;
-const WIDEST_CAPTION = 62;
+const CAPTION_LETTER_WIDTH = 9;
 
 // Generous widths in ems, since text cannot be measured before it is drawn.
 function widthInEms(text) {
@@ -17,27 +15,22 @@ function widthInEms(text) {
 
 /**
  * Fits a sign's parts side by side, in type as large as will go, with the level
- * largest. Returns each part's font size, or null when they must be stacked.
+ * largest. Returns each one's `{fontSize, width}`, or null if they must stack.
  */
-export function fitColumns(
-  code,
-  parts,
-  { width, padding, levelSize, fontScale },
-) {
-  const allShares = parts.reduce((sum, part) => sum + COLUMN_SHARES[part], 0);
-  const roomFor = (part) => (width * COLUMN_SHARES[part]) / allShares - padding;
-  const scaleOf = (part) => (part === "level" ? 1 : BESIDE_LEVEL);
+export function fitColumns(code, parts, room) {
+  const { padding, levelSize, fontScale } = room;
 
-  if (parts.some((part) => roomFor(part) < WIDEST_CAPTION * fontScale)) {
-    return null;
+  function columnFor(part, size) {
+    const fontSize = size * fontScale * (part === "level" ? 1 : BESIDE_LEVEL);
+    const captionWidth = part.length * CAPTION_LETTER_WIDTH * fontScale;
+    const valueWidth = fontSize * widthInEms(code[part]);
+    return { fontSize, width: padding + Math.max(captionWidth, valueWidth) };
   }
-  const size = Math.min(
-    levelSize * fontScale,
-    ...parts.map(
-      (part) => roomFor(part) / widthInEms(code[part]) / scaleOf(part),
-    ),
-  );
-  if (size < SMALLEST_LEVEL_SIZE * fontScale) return null;
 
-  return Object.fromEntries(parts.map((part) => [part, size * scaleOf(part)]));
+  for (let size = levelSize; size >= SMALLEST_LEVEL_SIZE; size -= 2) {
+    const columns = parts.map((part) => columnFor(part, size));
+    const width = columns.reduce((sum, column) => sum + column.width, 0);
+    if (width <= room.width) return columns;
+  }
+  return null;
 }
