@@ -1,39 +1,36 @@
 import { foldText } from "./line/foldText";
+import { joinPhrases } from "./line/joinPhrases";
 import { dropLastWhile, takeWhile } from "./line/scan";
 import { splitWords } from "./line/splitWords";
-import { LABELS, NAMED_LEVELS, VALUE_PREFIXES } from "./line/tables/labels";
-import { CARDINALS } from "./line/tables/numbers";
+import { LABELS } from "./line/tables/labels";
+import { codeFor } from "./line/values";
 import { isIn, isShortCode, matches, ordinalValue } from "./line/vocabulary";
 
-/** The text less the part's label at either end. */
-function dropLabels(part, text) {
+/** "3rd floor" is level 3 and "ground floor" is G, as they are in a line. */
+function readLabelled(part, typed, words) {
   const isLabel = (word) => isIn(word, LABELS[part]);
-  const words = splitWords(text);
-  if (!isLabel(words[0]) && !isLabel(words.at(-1))) return text;
-
-  const leading = takeWhile(words, isLabel).length;
-  const hasPrefix =
-    isIn(words[leading], VALUE_PREFIXES) && isShortCode(words[leading + 1]);
-  const value = dropLastWhile(
-    words.slice(leading + (hasPrefix ? 1 : 0)),
+  const rest = dropLastWhile(
+    words.slice(takeWhile(words, isLabel).length),
     isLabel,
   );
-  if (value.length === 0) return "";
+  if (rest.length === 0) return "";
 
-  const start = value[0] === words[0] ? 0 : value[0].start;
-  const end = value.at(-1) === words.at(-1) ? text.length : value.at(-1).end;
-  return text.slice(start, end);
+  const code = codeFor(part, rest);
+  if (code?.size === rest.length) return code.value;
+  if (rest.length === 1 && ordinalValue(rest[0])) return ordinalValue(rest[0]);
+
+  const start = isLabel(words[0]) ? rest[0].start : 0;
+  const end = isLabel(words.at(-1)) ? rest.at(-1).end : typed.length;
+  return typed.slice(start, end);
 }
 
-/** "3rd floor" is level 3 and "ground floor" is G, as they are in a line. */
-const labelledValue = (part, word) =>
-  ordinalValue(word) ??
-  CARDINALS.get(word.key)?.toString() ??
-  (part === "level" && NAMED_LEVELS.get(word.key));
-
 /** In its own box, "at" is row AT, and "f-14" is one code. */
-const isCode = (word) =>
-  isShortCode(word) || matches(word, /^([a-z]{2}|[a-z]{1,2}-\d+|\d+-[a-z])$/);
+function upperCaseCode(text) {
+  const word = { key: foldText(text).toLowerCase() };
+  const isCode =
+    isShortCode(word) || matches(word, /^([a-z]{2}|[a-z]{1,2}-\d+)$/);
+  return isCode ? word.key.toUpperCase() : text;
+}
 
 /**
  * The value to store for text typed into one part's own box. It is never cut,
@@ -41,14 +38,13 @@ const isCode = (word) =>
  */
 export function readPart(part, text) {
   const typed = text.replace(/[\s\ufffc]+/g, " ").trim();
-  const value = dropLabels(part, typed);
-  const word = { key: foldText(value).toLowerCase() };
-
-  const labelled = value !== typed && labelledValue(part, word);
-  if (labelled) return labelled;
-  if (!isCode(word)) return value;
-
-  const code = word.key.toUpperCase();
+  const words = joinPhrases(splitWords(typed));
+  const hasLabel = [words[0], words.at(-1)].some((word) =>
+    isIn(word, LABELS[part]),
+  );
+  const value = upperCaseCode(
+    hasLabel ? readLabelled(part, typed, words) : typed,
+  );
   // The L of "L3" is the label too.
-  return part === "level" ? code.replace(/^L(?=\d)/, "") : code;
+  return part === "level" ? value.replace(/^L(?=\d)/, "") : value;
 }

@@ -1,21 +1,16 @@
+import { countCharacters } from "../../text";
 import { filledParts, LIMITS, PARTS } from "../code";
+import { POSSIBLE } from "./trust";
 
 /** How many drafts are carried from one piece to the next. */
 const MOST_DRAFTS = 12;
-
-/** Which kinds choose their parts first. Equals go from left to right. */
-const TURNS = [
-  ["labelled", "looselyLabelled", "labelledLast"],
-  ["name", "colorName", "unlikelyName"],
-  ["markedLevel", "color", "bare"],
-];
 
 const EMPTY_DRAFT = { code: {}, used: [], misfits: 0 };
 
 /** A bare number takes a later part than those before it: "row C 4". */
 function keepsSignOrder(draft, piece, meaning) {
   const [part] = filledParts(meaning);
-  if (piece.kind !== "bare" || !/^\d/.test(meaning[part])) return true;
+  if (piece.trust !== POSSIBLE || !/^\d/.test(meaning[part])) return true;
   return draft.used
     .filter((other) => other.from < piece.from)
     .flatMap((other) => other.parts)
@@ -24,7 +19,9 @@ function keepsSignOrder(draft, piece, meaning) {
 
 const fits = (draft, piece, meaning) =>
   Object.keys(meaning).every((field) => !draft.code[field]) &&
-  filledParts(meaning).every((part) => meaning[part].length <= LIMITS[part]) &&
+  filledParts(meaning).every(
+    (part) => countCharacters(meaning[part]) <= LIMITS[part],
+  ) &&
   keepsSignOrder(draft, piece, meaning);
 
 function withMeaning(draft, piece, meaning) {
@@ -46,16 +43,21 @@ function extend(draft, piece) {
   return choices.map((meaning) => withMeaning(draft, piece, meaning));
 }
 
+/** The most trusted choose first, and bare codes take what is left. */
+const inTurn = (pieces) => [
+  ...pieces
+    .filter((piece) => !piece.isBare)
+    .sort((one, other) => other.trust - one.trust),
+  ...pieces.filter((piece) => piece.isBare),
+];
+
 /**
  * The ways to share out the parts that place the most pieces, likeliest first.
  * Each has its `code` and the pieces that it `used`.
  */
 export function fillParts(pieces) {
-  const inTurn = TURNS.flatMap((kinds) =>
-    pieces.filter((piece) => kinds.includes(piece.kind)),
-  );
   let drafts = [EMPTY_DRAFT];
-  for (const piece of inTurn) {
+  for (const piece of inTurn(pieces)) {
     drafts = drafts
       .flatMap((draft) => extend(draft, piece))
       .slice(0, MOST_DRAFTS);
@@ -63,7 +65,7 @@ export function fillParts(pieces) {
 
   const fewest = Math.min(...drafts.map((draft) => draft.misfits));
   // More numbers than a sign has room for are something else, such as a phone's.
-  const isAllBare = pieces.every((piece) => piece.kind === "bare");
-  if (fewest > 0 && isAllBare) return [EMPTY_DRAFT];
+  const isAllWeak = pieces.every((piece) => piece.trust <= POSSIBLE);
+  if (fewest > 0 && isAllWeak) return [EMPTY_DRAFT];
   return drafts.filter((draft) => draft.misfits === fewest);
 }

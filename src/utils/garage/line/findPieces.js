@@ -1,73 +1,39 @@
-import { bareMeanings, isMarkedLevel } from "./bareCodes";
-import {
-  codeThenLabel,
-  labelThenCode,
-  ordinalThenLabel,
-} from "./labelledPieces";
-import {
-  labelThenNamedLevel,
-  namedLevel,
-  ordinalThenNamedLevel,
-  qualifiedLevel,
-} from "./namedLevels";
-import { labelThenName, nameThenLabel } from "./namedPieces";
+import { LABEL_RULES } from "./labelRules";
 import { scan } from "./scan";
 import { GARAGES, LANDMARKS } from "./tables/context";
-import { COLOR_LABELS } from "./tables/labels";
-import { isColor, isDigit, isFiller, isIn, matches } from "./vocabulary";
+import { SHAPES } from "./tables/shapes";
+import { LIKELY, POSSIBLE } from "./trust";
+import { shortCode, spacedLevel } from "./values";
+import { hasLevelShape, isColor, isIn, isName } from "./vocabulary";
 
-/** "red car park" and "blue elevators" set the tag, and stay in the note. */
-function coloredPlace([color, place]) {
-  if (!isColor(color) || !isIn(place, GARAGES, LANDMARKS)) return null;
-  const kind = isIn(place, GARAGES) ? "colorName" : "unlikelyName";
-  const meanings = [{ colorTag: color.key }];
-  return { kind, size: 2, meanings, staysInNote: true };
-}
-
-/** "blue", "color blue" */
-function color([first, second]) {
-  const isLabelled = isIn(first, COLOR_LABELS) || isIn(second, COLOR_LABELS);
-  const word = isIn(first, COLOR_LABELS) ? second : first;
-  if (!isColor(word)) return null;
+/** "blue" and "red car park" set the tag. "red van" and "blue door" do not. */
+function color([word, next]) {
+  if (!isColor(word) || isName(next) || isIn(next, LANDMARKS)) return null;
   const meanings = [{ colorTag: word.key }];
-  return { kind: "color", size: isLabelled ? 2 : 1, meanings };
+  return isIn(next, GARAGES)
+    ? { trust: LIKELY, size: 2, meanings, staysInNote: true }
+    : { trust: POSSIBLE, size: 1, meanings };
 }
 
-/** "B 2", "P-3" and "L three" are levels that came apart. */
-function spacedLevel([letter, digit]) {
-  if (!matches(letter, /^[blp]$/) || !isDigit(digit)) return null;
-  const [asLevel] = bareMeanings({ key: letter.key + digit.key });
-  const apart = { section: letter.key.toUpperCase(), pillar: digit.key };
-  return { kind: "markedLevel", size: 2, meanings: [asLevel, apart] };
-}
+/** "L3", "B 2", "C", "42" */
+function bareCode(words) {
+  const code = spacedLevel(words) || shortCode(words);
+  const row = code && SHAPES.find(([shape]) => shape.test(code.value));
+  if (!row) return null;
 
-function bareCode([word, next]) {
-  const isPronoun = word.key === "i" && isFiller(next);
-  const meanings = !isPronoun && bareMeanings(word);
-  const kind = isMarkedLevel(word) ? "markedLevel" : "bare";
-  return meanings && { kind, size: 1, meanings };
+  const [shape, ...templates] = row;
+  const fill = ([part, pattern]) => [part, code.value.replace(shape, pattern)];
+  const meanings = templates.map((template) =>
+    Object.fromEntries(Object.entries(template).map(fill)),
+  );
+  const trust = hasLevelShape({ key: code.value }) ? LIKELY : POSSIBLE;
+  return { trust, size: code.size, meanings, isBare: true };
 }
-
-/** The first rule to match at a word wins, so the more specific come first. */
-const RULES = [
-  namedLevel,
-  labelThenNamedLevel,
-  ordinalThenNamedLevel,
-  qualifiedLevel,
-  ordinalThenLabel,
-  codeThenLabel,
-  labelThenCode,
-  nameThenLabel,
-  labelThenName,
-  coloredPlace,
-  color,
-  spacedLevel,
-  bareCode,
-];
 
 /**
- * Every stretch of words that could be part of a code. A piece has the `kind`
- * that says how far to trust it, the words that it spans (`from`, `to`), and
- * its `meanings`, likeliest first.
+ * Every stretch of words that could be part of a code. A piece has its `trust`,
+ * the words that it spans (`from`, `to`), its `meanings`, likeliest first, and
+ * perhaps `fallbacks` for when other pieces have taken those.
  */
-export const findPieces = (words) => scan(words, RULES);
+export const findPieces = (words) =>
+  scan(words, [...LABEL_RULES, color, bareCode]);

@@ -9,9 +9,9 @@ const toHalfWidth = (form) =>
   String.fromCharCode(form.charCodeAt(0) - FULL_WIDTH_OFFSET);
 
 function toAsciiDigit(digit) {
-  const value = Object.values(ZERO_DIGITS)
-    .map((zero) => digit.codePointAt(0) - zero)
-    .find((offset) => offset >= 0 && offset <= 9);
+  const value = ZERO_DIGITS.map((zero) => digit.codePointAt(0) - zero).find(
+    (offset) => offset >= 0 && offset <= 9,
+  );
   return value ?? digit;
 }
 

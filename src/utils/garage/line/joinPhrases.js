@@ -1,37 +1,70 @@
-import { isMarkedLevel } from "./bareCodes";
-import { joinWords, takeWhile } from "./scan";
+import { scan, takeWhile } from "./scan";
+import { GARAGES, LANDMARKS, NUMBERED_THINGS, UNITS } from "./tables/context";
+import { VALUE_PREFIXES } from "./tables/labels";
+import { CARDINALS, MINUS_WORDS, ORDINALS } from "./tables/numbers";
 import {
-  GARAGES,
-  LANDMARKS,
-  NUMBERED_THINGS,
-  STREETS,
-  UNITS,
-} from "./tables/context";
-import { LABELS, LABELS_OF_GARAGES, VALUE_PREFIXES } from "./tables/labels";
-import {
-  isFiller,
+  hasLevelShape,
+  isDigit,
   isIn,
   isKnown,
   isNumber,
   isShortCode,
-  labelledPart,
   matches,
 } from "./vocabulary";
 
-const LONGEST_STREET_NAME = 3;
+/** "three", "third", "forty-two" */
+function numberWords([first, second]) {
+  const valueOf = (word) => CARDINALS.get(word?.key) ?? ORDINALS.get(word?.key);
+  const keyOf = (value, last) => `${value}${isIn(last, ORDINALS) ? "th" : ""}`;
+  const [tens, ones] = [valueOf(first), valueOf(second)];
+  if (tens >= 20 && ones < 10) {
+    return { size: 2, key: keyOf(tens + ones, second) };
+  }
+  return tens !== undefined && { size: 1, key: keyOf(tens, first) };
+}
 
-/** A table's entry of two words: "car park", "lower ground". */
+/** "two hundred and six" */
+function hundreds([count, hundred, ...rest]) {
+  if (!isDigit(count) || hundred?.key !== "hundred") return null;
+  const skipped = rest[0]?.key === "and" ? 1 : 0;
+  const tail = rest[skipped];
+  return matches(tail, /^\d\d?$/)
+    ? { size: 3 + skipped, key: count.key + tail.key.padStart(2, "0") }
+    : { size: 2, key: `${count.key}00` };
+}
+
+const negative = ([minus, number]) =>
+  isIn(minus, MINUS_WORDS) &&
+  isNumber(number) && { size: 2, key: `-${number.key}` };
+
+const decimal = ([whole, point, tenths]) =>
+  isNumber(whole) &&
+  point?.key === "point" &&
+  isDigit(tenths) && { size: 3, key: `${whole.key}.${tenths.key}` };
+
+const doubleLetter = ([double, letter]) =>
+  double.key === "double" &&
+  matches(letter, /^[a-z]$/) && { size: 2, key: letter.key.repeat(2) };
+
+/** "7/F" and "G/F" are floors, but the F of "7/F/12" is a section. */
+const slashedFloor = ([floor, letter, next]) =>
+  matches(floor, /^(b?\d+|[lu]?g|m)$/) &&
+  letter?.key === "f" &&
+  letter.gap === "/" &&
+  next?.gap !== "/" && { size: 2, key: `${floor.key}f` };
+
+/** "car park", "lower ground" */
 function tableEntry([first, second]) {
   const key = `${first.key} ${second?.key}`;
   return isKnown({ key }) && { size: 2, key };
 }
 
-/** "gate B12", "terminal 2", "ticket no. 88" */
+/** "gate B12", "terminal 2", "ticket no. 88", but not "car park B1". */
 function numberedThing([thing, ...rest]) {
   const prefixes = takeWhile(rest, (word) => isIn(word, VALUE_PREFIXES));
   const value = rest[prefixes.length];
   const ownsValue = isIn(thing, GARAGES)
-    ? !isMarkedLevel(value)
+    ? !hasLevelShape(value)
     : isIn(thing, LANDMARKS, NUMBERED_THINGS);
   const size = prefixes.length + 2;
   return ownsValue && isShortCode(value) && { size, key: thing.key };
@@ -39,54 +72,27 @@ function numberedThing([thing, ...rest]) {
 
 /** "2 hours" */
 const amount = ([number, unit]) =>
-  isNumber(number) && isIn(unit, UNITS) && { size: 2, key: unit.key };
+  matches(number, /^-?\d+$/) && isIn(unit, UNITS) && { size: 2, key: unit.key };
 
-/** "42 Green Street" */
-function address([number, ...rest]) {
-  if (!isNumber(number)) return null;
-  const name = takeWhile(
-    rest.slice(0, LONGEST_STREET_NAME),
-    (word) => !labelledPart(word) && !isFiller(word) && !isNumber(word),
-  );
-  const street = name.findIndex((word) => isIn(word, STREETS));
-  return street >= 0 && { size: street + 2, key: name[street].key };
-}
+const singleWord = ([{ key }]) => ({ size: 1, key });
 
-/** "level 2 charger" gives a charger's speed, not its floor. */
-const chargerSpeed = ([label, speed, charger]) =>
-  label.key === "level" &&
-  matches(speed, /^[123]$/) &&
-  matches(charger, /^charg(er|ers|ing)$/) && { size: 3, key: "charger" };
+/** Each pass works on the words that the one before it has joined. */
+const PASSES = [
+  [numberWords, tableEntry],
+  [hundreds, negative, decimal, doubleLetter, slashedFloor],
+  [numberedThing, amount],
+];
 
-/** Keeps a label's number from the words after it: "level 3 Main Street". */
-const unlessLabelled = (words, rule) => {
-  const labelled = new Set(
-    words.filter((_, at) => labelledPart(words[at - 1])),
-  );
-  return (clause) => !labelled.has(clause[0]) && rule(clause);
-};
-
-/** In "deck B level 3", the deck is the garage. */
-function markGarages(words) {
-  const mayBeGarage = (word) => isIn(word, LABELS_OF_GARAGES);
-  const hasOtherLevel = words.some(
-    (word) => isIn(word, LABELS.level) && !mayBeGarage(word),
-  );
-  return words.map((word) =>
-    hasOtherLevel && mayBeGarage(word) ? { ...word, key: "garage" } : word,
-  );
+function joinMatches(words, rules) {
+  return scan(words, [...rules, singleWord]).map(({ from, to, key }) => {
+    const [first, ...rest] = words.slice(from, to);
+    const text = first.text + rest.map((word) => word.gap + word.text).join("");
+    return { ...first, text, key, end: words[to - 1].end };
+  });
 }
 
 /**
- * Makes one word of each phrase, known by its main word. A number that belongs
- * to something else is thereby out of the later steps' sight.
+ * Makes one word of each phrase, with a new `key`: "minus two" is "-2", and
+ * "gate B12" is "gate", which hides the gate's number from the later steps.
  */
-export function joinPhrases(singleWords) {
-  const words = markGarages(joinWords(singleWords, [tableEntry]));
-  return joinWords(words, [
-    chargerSpeed,
-    numberedThing,
-    amount,
-    unlessLabelled(words, address),
-  ]);
-}
+export const joinPhrases = (words) => PASSES.reduce(joinMatches, words);

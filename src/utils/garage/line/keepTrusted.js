@@ -1,54 +1,65 @@
-import { looksLikeRoad } from "./bareCodes";
-import { clauseBefore, clauseFrom } from "./scan";
+import { clauseAfter, clauseBefore } from "./scan";
 import {
-  EVERYDAY_WORD,
-  NOTHING,
-  PARKING_TALK,
-  PROPER_NAME,
-  rankAfter,
-  rankBefore,
-  UNKNOWN_WORD,
-} from "./surroundings";
-import { isFiller, isNumber, isSymbol, matches } from "./vocabulary";
+  GARAGES,
+  LANDMARKS,
+  LINKS,
+  OTHER_LEAD_INS,
+  OTHER_SUBJECTS,
+  POSITIONS,
+  REMARKS,
+  STATEMENTS,
+  STREETS,
+  UNITS,
+  VENUES,
+} from "./tables/context";
+import { CERTAIN, LIKELY, POSSIBLE } from "./trust";
+import {
+  isCapitalized,
+  isColor,
+  isEmoji,
+  isFiller,
+  isIn,
+  isName,
+  isNumber,
+  isShortCode,
+  matches,
+  ordinalValue,
+  partLabelledBy,
+} from "./vocabulary";
 
-const NEVER = Infinity;
+const isProperName = (word) => isName(word) && isCapitalized(word);
 
-/** The worst that may stand before and after a piece that is on its own. */
-const NEEDS_ALONE = {
-  labelled: { before: UNKNOWN_WORD, after: EVERYDAY_WORD },
-  looselyLabelled: { before: UNKNOWN_WORD, after: PROPER_NAME },
-  labelledLast: { before: PARKING_TALK, after: PARKING_TALK },
-  markedLevel: { before: PROPER_NAME, after: PROPER_NAME },
-  colorName: { before: PROPER_NAME, after: PROPER_NAME },
-  name: { before: PARKING_TALK, after: PARKING_TALK },
-  unlikelyName: { before: NEVER, after: NEVER },
-  color: { before: NOTHING, after: PARKING_TALK },
-  bare: { before: NOTHING, after: PARKING_TALK },
-};
+const isPlace = (word) =>
+  isProperName(word) || isIn(word, GARAGES, VENUES, LANDMARKS);
 
-/** The same for the ends of a run of pieces, which vouch for each other. */
-const NEEDS_IN_RUN = {
-  labelled: { before: EVERYDAY_WORD, after: EVERYDAY_WORD },
-  looselyLabelled: { before: EVERYDAY_WORD, after: EVERYDAY_WORD },
-  labelledLast: { before: UNKNOWN_WORD, after: PROPER_NAME },
-  markedLevel: { before: UNKNOWN_WORD, after: EVERYDAY_WORD },
-  colorName: { before: UNKNOWN_WORD, after: EVERYDAY_WORD },
-  name: { before: UNKNOWN_WORD, after: PROPER_NAME },
-  unlikelyName: { before: NOTHING, after: PARKING_TALK },
-  color: { before: UNKNOWN_WORD, after: PARKING_TALK },
-  bare: { before: NOTHING, after: PROPER_NAME },
-};
+const leadInOf = (piece, words) => clauseBefore(words, piece.from);
 
-const isWeak = ({ kind }) => ["bare", "color", "unlikelyName"].includes(kind);
+const sequelOf = (piece, words) => clauseAfter(words, piece.to - 1);
 
-/** "the A40", "by the blue lifts", "near a wall" and "at 5" are plain speech. */
-function isPlainSpeech(piece, words) {
-  const [word, next] = clauseFrom(words, piece.from);
-  const previous = clauseBefore(words, piece.from).at(-1);
-  const isArticle =
-    word.text === "a" && next && !isNumber(next) && !isFiller(next);
-  const isCount = isNumber(word) && matches(previous, /^(at|by|and)$/);
-  return isWeak(piece) && (previous?.key === "the" || isArticle || isCount);
+/** "in a row", "row a boat", "the floor I parked on" */
+function hasArticleOrPronoun(piece, words) {
+  if (piece.size > 1 && words[piece.from].text === "a") return true;
+  const [next] = sequelOf(piece, words);
+  const mayFollowCode =
+    !next ||
+    matches(next, /\d/) ||
+    partLabelledBy(next) ||
+    isColor(next) ||
+    isIn(next, POSITIONS, REMARKS);
+  return /^[aiI]$/.test(words[piece.to - 1].text) && !mayFollowCode;
+}
+
+/** "the A40", "Audi A4", "at 5", "42 Oak Street" */
+function belongsToNeighbor(piece, words) {
+  if (piece.trust > POSSIBLE) return false;
+  const previous = leadInOf(piece, words).at(-1);
+  const [, afterNext] = sequelOf(piece, words);
+  if (previous?.key === "the" || (piece.isBare && isName(previous))) {
+    return true;
+  }
+  const isTimeOrAddress =
+    matches(previous, /^(at|by)$/) || isIn(afterNext, STREETS);
+  return isNumber(words[piece.from]) && isTimeOrAddress;
 }
 
 /** Gathers the pieces that have only fillers between them. */
@@ -63,49 +74,74 @@ function groupRuns(pieces, words) {
   return runs;
 }
 
-/** Drops pieces from both ends of a run until the ends can be trusted. */
-function trimRun(run, words) {
-  let [first, last] = [0, run.length - 1];
-  let before = rankBefore(words, run[first].from);
-  let after = rankAfter(words, run[last].to);
+/** "near the lifts on level 3" is, and "the dentist is on level 3" is not. */
+function isAboutTheCar(run, words) {
+  const leadIn = leadInOf(run[0], words);
+  const subject = leadIn.findLast((word) => !isFiller(word));
+  const [next] = sequelOf(run.at(-1), words);
+  if (isIn(subject, OTHER_SUBJECTS, OTHER_LEAD_INS)) return false;
+  if (isIn(next, OTHER_SUBJECTS, STATEMENTS)) return false;
 
-  while (first <= last) {
-    // What stood beside a dropped piece counts for the next, up to a comma.
-    if (words[run[first].from].startsClause) before = NOTHING;
-    if (words[run[last].to]?.startsClause) after = NOTHING;
-
-    const needs = first === last ? NEEDS_ALONE : NEEDS_IN_RUN;
-    if (after < needs[run[last].kind].after) last -= 1;
-    else if (before < needs[run[first].kind].before) first += 1;
-    else break;
-  }
-  return run.slice(first, last + 1);
+  const placesSubject = subject && isIn(leadIn.at(-1), LINKS);
+  const placesCar =
+    isIn(subject, GARAGES, VENUES) ||
+    leadIn.some((word) => word.key === "parked" || isIn(word, POSITIONS));
+  return !placesSubject || placesCar;
 }
 
-/** "3 C 42" and "blue 3", but not "5 Rotten Row". */
-const isBareCode = (run) =>
-  run.filter((piece) => piece.kind !== "unlikelyName").length > 1;
+/** The trust that a piece needs when these words lead up to it. */
+function neededAfter(leadIn) {
+  const subject = leadIn.findLast((word) => !isFiller(word));
+  if (subject) return isPlace(subject) ? LIKELY : CERTAIN;
+  return leadIn.some((word) => isIn(word, POSITIONS)) ? LIKELY : POSSIBLE;
+}
 
-/** Whether a weak piece is a code although it is the line's only one. */
-function standsAlone(piece, words) {
-  const word = words[piece.from];
-  if (looksLikeRoad(word)) return words.length === 1;
-  if (matches(word, /^[a-z]\d+$/)) return true;
-  // Four digits are a PIN or a year, and two letters are a word being typed.
-  if (matches(word, /^(\d{4}|[a-z]{2})$/)) return false;
+/** The trust that a piece needs when these words follow it. */
+function neededBefore(sequel) {
+  const [next] = sequel;
+  if (sequel.every(isFiller) || isIn(next, POSITIONS, REMARKS)) return POSSIBLE;
+  return isPlace(next) || isIn(next, UNITS) ? LIKELY : CERTAIN;
+}
 
-  const others = [...words.slice(0, piece.from), ...words.slice(piece.to)];
-  return others.every((other) => isFiller(other) || isSymbol(other));
+/** A likely piece in the same run adds one step: the C of "L3 C". */
+function trustIn(piece, run) {
+  const isVouchedFor = run.some(
+    (other) => other !== piece && other.trust >= LIKELY,
+  );
+  return isVouchedFor ? piece.trust + 1 : piece.trust;
+}
+
+/** Drops pieces from the ends of a run until both have the trust they need. */
+function trimRun(run, words) {
+  if (run.length === 0) return run;
+  const [first, last] = [run[0], run.at(-1)];
+  if (trustIn(last, run) < neededBefore(sequelOf(last, words))) {
+    return trimRun(run.slice(0, -1), words);
+  }
+  if (trustIn(first, run) < neededAfter(leadInOf(first, words))) {
+    return trimRun(run.slice(1), words);
+  }
+  return run;
+}
+
+/** Whether a run shows that the line holds a code at all. */
+function isConvincing(run, words) {
+  if (run.length !== 1) return run.length > 1;
+  const [{ from, to, trust }] = run;
+  // F14 is a pillar whatever else is said, but A40, I95 and M25 are roads.
+  const isPillar = matches(words[from], /^(?![aim])[a-z]\d+$/);
+  const others = [...words.slice(0, from), ...words.slice(to)];
+  const isWholeLine = others.every((word) => isFiller(word) || isEmoji(word));
+  return trust >= LIKELY || isPillar || isWholeLine;
 }
 
 /** Leaves out the pieces that the words around them show to be plain speech. */
 export function keepTrusted(pieces, words) {
-  const candidates = pieces.filter((piece) => !isPlainSpeech(piece, words));
-  const runs = groupRuns(candidates, words).map((run) => trimRun(run, words));
-  const trusted = runs.flat();
-  const isConvincing =
-    !trusted.every(isWeak) ||
-    runs.some(isBareCode) ||
-    (trusted.length === 1 && standsAlone(trusted[0], words));
-  return isConvincing ? trusted : [];
+  const candidates = pieces
+    .filter((piece) => !hasArticleOrPronoun(piece, words))
+    .filter((piece) => !belongsToNeighbor(piece, words));
+  const runs = groupRuns(candidates, words)
+    .filter((run) => isAboutTheCar(run, words))
+    .map((run) => trimRun(run, words));
+  return runs.some((run) => isConvincing(run, words)) ? runs.flat() : [];
 }

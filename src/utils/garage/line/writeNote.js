@@ -1,7 +1,11 @@
-import { joinFilled } from "../../text";
+import { countCharacters, joinFilled } from "../../text";
+import { LIMITS } from "../code";
 import { clauseBefore, dropLastWhile } from "./scan";
 import { LINKS } from "./tables/context";
 import { isFiller, isIn } from "./vocabulary";
+
+/** Ends a note that did not fit. */
+export const CUT_MARK = "[…]";
 
 const PAIRS = ["()", "[]", '""', "“”"];
 
@@ -47,4 +51,11 @@ export function writeNote(line, words, usedPieces) {
     stretches.map((stretch) => quote(line, stretch)),
     ", ",
   );
+}
+
+/** Cuts a long note after a whole word, and so never inside a character. */
+export function cutNote(note) {
+  if (countCharacters(note) <= LIMITS.note) return note;
+  const room = LIMITS.note - CUT_MARK.length;
+  return note.slice(0, note.lastIndexOf(" ", room - 1) + 1) + CUT_MARK;
 }

@@ -20,25 +20,8 @@ export const ORDINALS = new Map([
 
 export const MINUS_WORDS = wordSet("minus, negative");
 
-/** A zero between spoken digits: "two oh five". */
-export const SPOKEN_ZEROS = wordSet("oh, o");
-
-/** Each script's zero. Its other nine digits follow it in Unicode. */
-export const ZERO_DIGITS = {
-  arabic: 0x0660,
-  persian: 0x06f0,
-  devanagari: 0x0966,
-  bengali: 0x09e6,
-  gurmukhi: 0x0a66,
-  gujarati: 0x0ae6,
-  odia: 0x0b66,
-  tamil: 0x0be6,
-  telugu: 0x0c66,
-  kannada: 0x0ce6,
-  malayalam: 0x0d66,
-  thai: 0x0e50,
-  lao: 0x0ed0,
-  tibetan: 0x0f20,
-  myanmar: 0x1040,
-  khmer: 0x17e0,
-};
+/** The zero of each script from Arabic to Khmer. Its nine digits follow it. */
+export const ZERO_DIGITS = [
+  0x0660, 0x06f0, 0x0966, 0x09e6, 0x0a66, 0x0ae6, 0x0b66, 0x0be6, 0x0c66,
+  0x0ce6, 0x0d66, 0x0e50, 0x0ed0, 0x0f20, 0x1040, 0x17e0,
+];
