@@ -1,7 +1,7 @@
 import { createSlice } from "@reduxjs/toolkit";
 import { allDataDeleted } from "./sharedActions";
 
-const initialState = {
+export const DEFAULT_SETTINGS = {
   units: "metric",
   theme: "system",
   leadMin: 5,
@@ -13,12 +13,12 @@ const initialState = {
 
 const settingsSlice = createSlice({
   name: "settings",
-  initialState,
+  initialState: DEFAULT_SETTINGS,
   reducers: {
     settingsChanged: (state, { payload }) => ({ ...state, ...payload }),
   },
   extraReducers: (builder) =>
-    builder.addCase(allDataDeleted, () => initialState),
+    builder.addCase(allDataDeleted, () => DEFAULT_SETTINGS),
 });
 
 export const { settingsChanged } = settingsSlice.actions;

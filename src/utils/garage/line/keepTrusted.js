@@ -45,7 +45,8 @@ function hasArticleOrPronoun(piece, words) {
     matches(next, /\d/) ||
     partLabelledBy(next) ||
     isColor(next) ||
-    isIn(next, POSITIONS, REMARKS);
+    isIn(next, POSITIONS, REMARKS) ||
+    (!piece.isBare && isPlace(next));
   return /^[aiI]$/.test(words[piece.to - 1].text) && !mayFollowCode;
 }
 
