@@ -7,6 +7,12 @@ import { worldWith } from "./stored";
 /** Promises settle and screens draw at least this often while time passes. */
 const STEP_MS = 500;
 
+// The app runs on the device's clock. Only libraries' animations use real
+// timers, and they would fire between a test's steps.
+jest.useFakeTimers({
+  doNotFake: ["performance", "nextTick", "setImmediate", "queueMicrotask"],
+});
+
 let runningDevice = null;
 
 /** Starts the app on a phone. `prepare` gets its device first. */
