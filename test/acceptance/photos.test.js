@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, userEvent } from "@testing-library/react-native";
 import { SECOND } from "../../src/utils/time";
 import {
   button,
@@ -16,7 +16,8 @@ const filesOf = (world) => [...Object.keys(world.photos), ...world.shots];
 
 async function shoot() {
   await wait(SECOND);
-  await tap("Take photo");
+  // `tap` would wait for the shot, which waits for the clock.
+  await userEvent.press(button("Take photo"));
   await wait(SECOND);
 }
 
