@@ -2,7 +2,7 @@ import { markFound } from "../../src/services/changeSpot";
 import { deleteAllData } from "../../src/services/deleteAllData";
 import { deleteSpots } from "../../src/services/deleteSpots";
 import { saveSpot } from "../../src/services/saveSpot";
-import { killed, startServices } from "../support/services";
+import { snapshotOf, startServices } from "../support/services";
 import { parkedSpot, pastSpot, worldWith } from "../support/stored";
 
 const past = pastSpot({
@@ -48,7 +48,7 @@ function run(setup, action, onWrite) {
 
 function killAtEachWrite(setup, action) {
   const worlds = [];
-  run(setup, action, (world) => worlds.push(killed(world)));
+  run(setup, action, (world) => worlds.push(snapshotOf(world)));
   return worlds;
 }
 

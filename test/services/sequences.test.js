@@ -1,6 +1,6 @@
 import { MINUTE } from "../../src/utils/time";
 import { atEveryQuietMoment } from "../support/sequences";
-import { killed, startServices } from "../support/services";
+import { snapshotOf, startServices } from "../support/services";
 
 test("at most one spot is active", () =>
   atEveryQuietMoment((app) => {
@@ -11,7 +11,7 @@ test("at most one spot is active", () =>
 
 test("every change that the app shows survives a restart", () =>
   atEveryQuietMoment((app) => {
-    const reopened = startServices(killed(app.world));
+    const reopened = startServices(snapshotOf(app.world));
 
     expect(reopened.allSpots()).toEqual(app.allSpots());
   }));

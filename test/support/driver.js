@@ -61,8 +61,9 @@ export const choose = (name) =>
   fireEvent.press(screen.getByRole("radio", { name }));
 
 /** A tab's role is "button" on iOS and "tab" on Android. */
-export const openTab = (name) =>
-  fireEvent.press(screen.getByRole(/button|tab/, { name }));
+export const tab = (name) => screen.getByRole(/button|tab/, { name });
+
+export const openTab = (name) => fireEvent.press(tab(name));
 
 /** Types one character at a time, and leaves the box focused. */
 export async function type(label, typed) {

@@ -13,7 +13,7 @@ import { cancelTimer, startTimer } from "../../src/services/meter";
 import { keepPhoto, removePhoto } from "../../src/services/photos";
 import { saveSpot } from "../../src/services/saveSpot";
 import { MINUTE, SECOND } from "../../src/utils/time";
-import { killed, settle, startServices } from "./services";
+import { snapshotOf, settle, startServices } from "./services";
 import { worldWith } from "./stored";
 
 const SEQUENCES = Number(process.env.SEQUENCES ?? 150);
@@ -51,7 +51,7 @@ const STEPS = {
   clearHistory: ({ dispatch, history }) => dispatch(deleteSpots(history())),
   wipe: ({ dispatch }) => dispatch(deleteAllData()),
 
-  restart: (app) => Object.assign(app, startServices(killed(app.world))),
+  restart: (app) => Object.assign(app, startServices(snapshotOf(app.world))),
   toggleNetwork: ({ device, world }) =>
     device.network.setOnline(!world.isOnline),
   togglePocket: ({ device: { appState } }) =>

@@ -31,7 +31,7 @@ export function startServices(world, prepare) {
 }
 
 /** The phone as a kill would leave it now. Unfinished work cannot reach it. */
-export const killed = (world) => JSON.parse(JSON.stringify(world));
+export const snapshotOf = (world) => JSON.parse(JSON.stringify(world));
 
 /** Lets every answer that is on its way arrive. */
 export const settle = () => new Promise(setImmediate);
