@@ -1,4 +1,4 @@
-import { phoneChanged } from "../redux/phoneSlice";
+import { phoneChanged, selectPhone } from "../redux/phoneSlice";
 import { stopAll } from "./watchState";
 
 /** Keeps the store up to date on the network, the app's place and its grants. */
@@ -28,4 +28,13 @@ export const askForNotifications =
   async (dispatch, getState, { notifier }) => {
     const notificationAccess = await notifier.requestAccess();
     dispatch(phoneChanged({ notificationAccess }));
+  };
+
+/** Asks while the phone still will. After that, only its settings can allow them. */
+export const allowNotifications =
+  () =>
+  (dispatch, getState, { system }) => {
+    const { notificationAccess } = selectPhone(getState());
+    if (notificationAccess === "unasked") dispatch(askForNotifications());
+    else system.openSettings();
   };

@@ -128,6 +128,28 @@ test("with notifications refused, the sheet counts down beside a banner", async 
   expect(text(/Notifications are off/)).toBeOnTheScreen();
 });
 
+describe("Allow notifications", () => {
+  const spot = parkedSpot({
+    timer: { durationMin: 15, endsAt: toIso(NOW + 15 * MINUTE) },
+  });
+
+  test("asks, and sets the reminders, if the question was never answered", async () => {
+    const { world } = await launch({ spot, notifications: "unasked" });
+
+    await tap(/^Meter:/, "Allow notifications");
+
+    expect(minutesAhead(world)).toEqual([10, 15]);
+  });
+
+  test("opens the phone's settings after a final refusal", async () => {
+    const { world } = await launch({ spot, notifications: "refused" });
+
+    await tap(/^Meter:/, "Allow notifications");
+
+    expect(world.handedOver).toEqual(["app settings"]);
+  });
+});
+
 describe("without the exact-alarm grant", () => {
   const setup = { areExactAlarmsAllowed: false };
 

@@ -84,7 +84,7 @@ const anySequence = fc.array(
 /** Checks a rule at every quiet moment of many sequences. */
 export function atEveryQuietMoment(checkRule) {
   async function play(sequence) {
-    const app = startServices(worldWith());
+    const app = startServices(worldWith({ notifications: "granted" }));
     for (const { name, isHurried } of sequence) {
       STEPS[name](app);
       if (isHurried) continue;

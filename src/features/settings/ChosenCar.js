@@ -1,10 +1,10 @@
-import { useSelector } from "react-redux";
+import { useDispatch, useSelector } from "react-redux";
 import AppText from "../../../components/AppText";
 import Banner from "../../../components/Banner";
 import Button from "../../../components/Button";
 import Row from "../../../components/Row";
-import { useDevice } from "../../context/DeviceContext";
 import { selectAreNotificationsOff } from "../../redux/phoneSlice";
+import { allowNotifications } from "../../services/phone";
 import { isAudioOnly } from "../../utils/car";
 import AutomationSteps from "./AutomationSteps";
 import RadioRows from "./RadioRows";
@@ -38,7 +38,7 @@ export default function ChosenCar({ car, onChange }) {
 }
 
 function WhenPocketed() {
-  const { system } = useDevice();
+  const dispatch = useDispatch();
   const areNotificationsOff = useSelector(selectAreNotificationsOff);
 
   return (
@@ -56,7 +56,7 @@ function WhenPocketed() {
           message="Notifications are off, so you are asked only when you open the app."
           action={{
             label: "Allow notifications",
-            onPress: () => system.openSettings(),
+            onPress: () => dispatch(allowNotifications()),
           }}
         />
       )}

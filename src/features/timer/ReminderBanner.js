@@ -1,10 +1,12 @@
-import { useSelector } from "react-redux";
+import { useDispatch, useSelector } from "react-redux";
 import Banner from "../../../components/Banner";
 import { useDevice } from "../../context/DeviceContext";
 import { selectAreNotificationsOff, selectPhone } from "../../redux/phoneSlice";
+import { allowNotifications } from "../../services/phone";
 
 function useReminderProblem() {
-  const { exactAlarms, system } = useDevice();
+  const dispatch = useDispatch();
+  const { exactAlarms } = useDevice();
   const areNotificationsOff = useSelector(selectAreNotificationsOff);
   const { areExactAlarmsAllowed, haveRemindersFailed } =
     useSelector(selectPhone);
@@ -14,7 +16,7 @@ function useReminderProblem() {
       message: "Notifications are off, so the countdown shows only in the app.",
       action: {
         label: "Allow notifications",
-        onPress: () => system.openSettings(),
+        onPress: () => dispatch(allowNotifications()),
       },
     };
   }
