@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { MINUTE, SECOND } from "../../src/utils/time";
+import { MINUTE, SECOND, toIso } from "../../src/utils/time";
 import {
   button,
   choose,
