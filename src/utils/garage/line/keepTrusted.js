@@ -21,9 +21,7 @@ import {
   isIn,
   isName,
   isNumber,
-  isShortCode,
   matches,
-  ordinalValue,
   partLabelledBy,
 } from "./vocabulary";
 
