@@ -8,6 +8,7 @@ import { selectActiveSpot } from "../src/redux/activeSpotSlice";
 import { hasCode } from "../src/utils/garage/code";
 import { speakCode } from "../src/utils/garage/wordCode";
 import { joinFilled } from "../src/utils/text";
+import { goHome } from "./navigator";
 
 /** Keeps a screen that throws from taking the app, or the code, with it. */
 export default function ScreenBoundary({ children }) {
@@ -23,7 +24,7 @@ function BrokenScreen({ resetErrorBoundary }) {
     spot && hasCode(spot) && `Your car is at ${speakCode(spot)}.`;
 
   function handleGoHome() {
-    navigation.navigate("Tabs", { screen: "Home" }, { pop: true });
+    goHome(navigation);
     resetErrorBoundary();
   }
 

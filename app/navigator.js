@@ -1,18 +1,18 @@
 const SPOT_ENTRY_ROUTES = ["Save", "SpotDetail"];
 
+export const goHome = (navigation) =>
+  navigation.navigate("Tabs", { screen: "Home" }, { pop: true });
+
 /** How the watchers, which know no React, see and change the screen. */
 export function createNavigator(navigationRef) {
-  const openHome = () =>
-    navigationRef.navigate("Tabs", { screen: "Home" }, { pop: true });
-
   return {
-    openHome,
+    openHome: () => goHome(navigationRef),
     /** Opens a route straight over Home, so that Back leads there. */
     open(name, params) {
-      openHome();
+      goHome(navigationRef);
       navigationRef.navigate(name, params);
     },
-    isEnteringSpot: () =>
+    isSpotEntryOpen: () =>
       navigationRef
         .getRootState()
         .routes.some(({ name }) => SPOT_ENTRY_ROUTES.includes(name)),

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { TextInput, useTheme } from "react-native-paper";
 import { radius, space, TOUCH_TARGET } from "../../src/theme/sizes";
 import AppText from "../AppText";
+import AskBeforeLeaving from "./AskBeforeLeaving";
 import FieldError from "./FieldError";
 
 /** A captioned box whose text and error come from Formik. */
@@ -42,6 +43,7 @@ export default function TextField({
         {...props}
       />
       <FieldError message={error} />
+      {error && <AskBeforeLeaving reason={error} />}
     </View>
   );
 }

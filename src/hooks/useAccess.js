@@ -1,5 +1,7 @@
 import { useCallback, useEffect, useState } from "react";
+import { useDispatch } from "react-redux";
 import { useDevice } from "../context/DeviceContext";
+import { askPermission } from "../services/phone";
 import { SECOND } from "../utils/time";
 import { useIsShowing } from "./useIsShowing";
 
@@ -8,6 +10,7 @@ import { useIsShowing } from "./useIsShowing";
  * known, and a function that asks for it.
  */
 export function useAccess(adapterName) {
+  const dispatch = useDispatch();
   const { clock, [adapterName]: adapter } = useDevice();
   const isShowing = useIsShowing();
   const [access, setAccess] = useState(null);
@@ -24,11 +27,11 @@ export function useAccess(adapterName) {
   }, [adapter, clock, isOff, isShowing]);
 
   const requestAccess = useCallback(async () => {
-    const answer = await adapter.requestAccess();
+    const answer = await dispatch(askPermission(adapterName));
     setAccess(answer);
     setHasAsked(true);
     return answer;
-  }, [adapter]);
+  }, [adapterName, dispatch]);
 
   // After one refusal Android would ask again, and so reports "unasked".
   const wasJustRefused = access === "unasked" && hasAsked;

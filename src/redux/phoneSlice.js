@@ -5,6 +5,7 @@ const phoneSlice = createSlice({
   initialState: {
     isOnline: false,
     isInFront: true,
+    isAskingPermission: false,
     notificationAccess: null,
     areExactAlarmsAllowed: true,
     haveRemindersFailed: false,

@@ -67,7 +67,9 @@ export function startAddressLookup(store, device) {
       if (isOvertaken) return;
       // Set before the change, which cancels it if the address is settled.
       cancelRetry = device.clock.after(RETRY_AFTER_MS, queueAttempt);
-      store.dispatch(changeSpot(id, afterAttempt(currentSpot(), address)));
+      const changes = afterAttempt(currentSpot(), address);
+      // A full phone cannot count attempts, and would retry without end.
+      if (!store.dispatch(changeSpot(id, changes))) cancelRetry();
     }
 
     function queueAttempt() {

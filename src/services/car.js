@@ -2,6 +2,7 @@ import { selectCar } from "../redux/settingsSlice";
 import { readLastSavedSpot } from "../storage/spotStorage";
 import { isAudioOnly } from "../utils/car";
 import { HOUR, MINUTE, SECOND } from "../utils/time";
+import { watchSpotEntry } from "./spotEntry";
 import { stopAll, watchState } from "./watchState";
 
 /** A link that comes back sooner was a glitch, not the end of a drive. */
@@ -29,13 +30,21 @@ function selectWatchedCarId(state) {
 /** Opens the Save route once for each time that the chosen car disconnects. */
 export function startCarWatcher(store, device, navigator) {
   const { appState, carLink, clock } = device;
+  const spotEntry = watchSpotEntry(store, clock, navigator);
   let waiting = null;
   let lastOfferedAt = -Infinity;
-  let cancelGlitchWait = null;
+  let cancelWait = null;
 
   function offerWhenFree() {
-    if (!waiting || cancelGlitchWait) return;
-    if (!appState.isInFront() || navigator.isEnteringSpot()) return;
+    cancelWait?.();
+    if (!waiting || !appState.isInFront()) return;
+
+    const glitchMsLeft = waiting.at + GLITCH_MS - clock.now();
+    const waitMs = Math.max(glitchMsLeft, spotEntry.msUntilIdle());
+    if (waitMs > 0) {
+      cancelWait = clock.after(waitMs, offerWhenFree);
+      return;
+    }
 
     const disconnect = waiting;
     waiting = null;
@@ -45,8 +54,7 @@ export function startCarWatcher(store, device, navigator) {
   }
 
   function stopWaiting() {
-    cancelGlitchWait?.();
-    cancelGlitchWait = null;
+    cancelWait?.();
     waiting = null;
   }
 
@@ -56,11 +64,8 @@ export function startCarWatcher(store, device, navigator) {
 
     stopWaiting();
     waiting = disconnect;
-    const glitchMsLeft = Math.max(disconnect.at + GLITCH_MS - clock.now(), 0);
-    cancelGlitchWait = clock.after(glitchMsLeft, () => {
-      cancelGlitchWait = null;
-      offerWhenFree();
-    });
+    // On the next tick, so that a shortcut that opened the app goes first.
+    cancelWait = clock.after(0, offerWhenFree);
   }
 
   function handleReconnect({ deviceId }) {
@@ -88,6 +93,7 @@ export function startCarWatcher(store, device, navigator) {
       }),
       appState.watch(offerWhenFree),
       navigator.watch(offerWhenFree),
+      spotEntry.stop,
       stopWaiting,
     ]),
   };

@@ -1,4 +1,5 @@
 import { spotsDeleted } from "../redux/sharedActions";
+import { removeLastFix } from "../storage/lastFixStorage";
 import { addLoosePhotos } from "../storage/loosePhotoStorage";
 import { removeSpot } from "../storage/spotStorage";
 import { settleLoosePhotos } from "./photos";
@@ -14,6 +15,8 @@ export const deleteSpots = (spots) => (dispatch) => {
 
   dispatch(
     tryWrite((records) => {
+      // The last fix is often a copy of one of these spots' positions.
+      removeLastFix(records);
       addLoosePhotos(records, photos);
       for (const { id } of spots) {
         removeSpot(records, id);

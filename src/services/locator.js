@@ -4,6 +4,7 @@ import {
   selectActiveSpot,
   selectLocating,
 } from "../redux/activeSpotSlice";
+import { selectPhone } from "../redux/phoneSlice";
 import { toastShown } from "../redux/toastSlice";
 import { writeLastFix } from "../storage/lastFixStorage";
 import {
@@ -73,14 +74,17 @@ function locate({ dispatch, getState }, device, locating) {
     haptics[tone]();
   }
 
+  // Android pauses watches in the background, so nothing better would come. Its
+  // permission question counts as the background too, but soon passes.
+  function handleAppState(isInFront) {
+    if (!isInFront && !selectPhone(getState()).isAskingPermission) settle();
+  }
+
   location.lastKnownFix(OLDEST_FIX_MS).then((fix) => fix && handleFix(fix));
   return stopAll([
     location.watchPrecise(handleFix),
     clock.after(deadline - clock.now(), settle),
-    // Android pauses watches in the background, so nothing better would come.
-    appState.watch((isInFront) => {
-      if (!isInFront) settle();
-    }),
+    appState.watch(handleAppState),
   ]);
 }
 

@@ -23,12 +23,21 @@ export function startPhoneWatcher(store, device) {
   ]);
 }
 
-export const askForNotifications =
-  () =>
-  async (dispatch, getState, { notifier }) => {
-    const notificationAccess = await notifier.requestAccess();
-    dispatch(phoneChanged({ notificationAccess }));
+/** Resolves to the access that the named adapter has after asking. */
+export const askPermission =
+  (adapterName) => async (dispatch, getState, device) => {
+    dispatch(phoneChanged({ isAskingPermission: true }));
+    try {
+      return await device[adapterName].requestAccess();
+    } finally {
+      dispatch(phoneChanged({ isAskingPermission: false }));
+    }
   };
+
+export const askForNotifications = () => async (dispatch) => {
+  const notificationAccess = await dispatch(askPermission("notifier"));
+  dispatch(phoneChanged({ notificationAccess }));
+};
 
 /** Asks while the phone still will. After that, only its settings can allow them. */
 export const allowNotifications =

@@ -18,3 +18,5 @@ export function readLastFix(records) {
 export function writeLastFix(records, { lat, lng, accuracyM, at }) {
   records.overwrite(KEY, { lat, lng, accuracyM, at: toIso(at) }, isLastFix);
 }
+
+export const removeLastFix = (records) => records.remove(KEY);

@@ -64,3 +64,11 @@ test.each([
     geocodeAttempts: 0,
   });
 });
+
+test("a full phone does not look the address up again and again", async () => {
+  const { device } = await launch({ spot: unaddressed(), isStorageFull: true });
+
+  await wait(2 * MINUTE);
+
+  expect(device.geocoder.asked).toHaveLength(1);
+});

@@ -152,3 +152,25 @@ test("the automation's link asks whether the driver is still at the car", async 
 
   expect(heading("Are you still at the car?")).toBeOnTheScreen();
 });
+
+test("an editor left open since the last drive holds no prompt back", async () => {
+  const { device } = await launchWithCar("prompt");
+  await tap("Park Here", "3");
+  await pocketFor(70 * MINUTE);
+
+  await disconnect(device);
+
+  expect(heading(/^Replace current spot/)).toBeOnTheScreen();
+});
+
+test("each key holds a prompt back for longer", async () => {
+  const { device } = await launchWithCar("prompt", { spot: parkedSpot() });
+  await tap("Add level");
+  await disconnect(device);
+
+  await wait(40 * SECOND);
+  await tap("3");
+  await wait(40 * SECOND);
+
+  expect(heading("Your spot")).toBeOnTheScreen();
+});

@@ -161,3 +161,41 @@ test("a spot with no code offers Add level in place of the sign", async () => {
 
   expect(button("Level, empty")).toBeSelected();
 });
+
+describe("with a note over the limit", () => {
+  const tooLong = "x".repeat(201);
+
+  beforeEach(async () => {
+    await openEditor();
+    await paste("Note", tooLong);
+  });
+
+  test.each(["Done", "Back"])(
+    "%s asks first, and the text can be kept",
+    async (exit) => {
+      await tap(exit, "Keep editing");
+
+      expect(screen.getByLabelText("Note")).toHaveDisplayValue(tooLong);
+    },
+  );
+
+  test("the text can be discarded", async () => {
+    await tap("Done", "Discard it");
+
+    expect(button("Find My Car")).toBeEnabled();
+  });
+
+  test("a line over the limit is discarded with it", async () => {
+    await paste("Type or say the code", "x".repeat(301));
+
+    await tap("Done", "Discard it");
+
+    expect(button("Find My Car")).toBeEnabled();
+  });
+
+  test("the spot can still be deleted", async () => {
+    await tap("Delete spot", "Delete");
+
+    expect(heading("No car saved yet")).toBeOnTheScreen();
+  });
+});

@@ -83,3 +83,13 @@ test("words that the note has no room for get a message, and the code is kept", 
   expect(screen.getByRole("alert")).toHaveTextContent(/up to 200 characters/);
   expect(storedSpot(world)).toMatchObject({ level: "4", note });
 });
+
+test("the first key after a line replaces the value that the line set", async () => {
+  const world = await typeLine("");
+  await tap("3", "C", "4");
+  await type(LINE, "pillar 17");
+
+  await tap("2");
+
+  expect(storedSpot(world).pillar).toBe("2");
+});

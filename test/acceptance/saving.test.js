@@ -171,3 +171,25 @@ test("a failed write tells the driver, and nothing says saved", async () => {
   expect(heading("No car saved yet")).toBeOnTheScreen();
   expect(device.haptics.felt).toEqual([]);
 });
+
+test.each(["Add photo", "15 min meter"])(
+  "the permission question of %s does not cut locating short",
+  async (label) => {
+    const { world } = await launch();
+
+    await tap("Park Here", label);
+    await wait(5 * SECOND);
+
+    expect(storedSpot(world)).toMatchObject({ source: "gps", accuracyM: 6 });
+  },
+);
+
+test("deleting a spot leaves no record of its position", async () => {
+  const { world } = await launch();
+  await tap("Park Here");
+  await wait(5 * SECOND);
+
+  await tap("Delete spot", "Delete");
+
+  expect(JSON.stringify(world.stores)).not.toContain(String(GARAGE.lat));
+});

@@ -100,6 +100,12 @@ describe("the arrow", () => {
     expect(text(/Look for level 3, section C, pillar 42/)).toBeOnTheScreen();
   });
 
+  test("gives way to a rough distance", async () => {
+    await findFrom(22, { accuracyM: 35 });
+
+    expect(text(/About 20 m away, give or take 40 m/)).toBeOnTheScreen();
+  });
+
   test("gives way to the address when there is no code", async () => {
     await findFrom(10, { spot: parkedSpot({ address: "9 Elm St" }) });
 

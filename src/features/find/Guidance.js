@@ -36,20 +36,21 @@ export default function Guidance({ spot, walk, canGuide }) {
   }
   if (walk.nearness !== "inside") return <Pointer spot={spot} walk={walk} />;
 
-  const message = `GPS can't get you nearer than about ${formatRoughDistance(walk.errorM, units)}. ${clue}`;
+  const distance = formatRoughDistance(walk.distanceM, units);
+  const error = formatRoughDistance(walk.errorM, units);
   return walk.isVague ? (
     <Notice
       tone="warning"
       icon="signal-off"
       title="GPS can do no more"
-      message={message}
+      message={`It can't get you nearer than about ${error}. ${clue}`}
     />
   ) : (
     <Notice
       tone="success"
       icon="map-marker-radius"
       title="You're close"
-      message={message}
+      message={`About ${distance} away, give or take ${error}. ${clue}`}
     />
   );
 }

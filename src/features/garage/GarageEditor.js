@@ -37,17 +37,22 @@ export default function GarageEditor({ spot }) {
   const { system } = useDevice();
   const [cursor, setCursor] = useState(cursorAt("level"));
   const [garage, pinGarage] = useRecalledGarage(spot);
-  const line = useGarageLine(spot, garage, store);
+  const line = useGarageLine(spot, garage, storeLine);
   const { part } = cursor;
 
-  function store(changes) {
+  function storeChanges(changes) {
     pinGarage();
     return dispatch(changeSpot(spot.id, changes));
   }
 
+  function storeLine(fields) {
+    setCursor({ ...cursor, isMidValue: false });
+    return storeChanges(fields);
+  }
+
   function edit(changes) {
     line.giveWayTo(changes);
-    return store(withLevelColor(changes, spot, garage));
+    return storeChanges(withLevelColor(changes, spot, garage));
   }
 
   function moveCursor(next) {

@@ -11,8 +11,8 @@ const NO_LINE = {
   isNoteFull: false,
 };
 
-/** Applies a typed or dictated line to the spot, through `store`. */
-export function useGarageLine(spot, garage, store) {
+/** Applies a typed or dictated line to the spot, through `onStore`. */
+export function useGarageLine(spot, garage, onStore) {
   const [line, setLine] = useState(NO_LINE);
   const [hasFocus, setHasFocus] = useState(false);
   const [isAllStored, setIsAllStored] = useState(true);
@@ -21,7 +21,7 @@ export function useGarageLine(spot, garage, store) {
   function apply(applied, readings = line.readings) {
     const before = line.before ?? lineFieldsOf(spot);
     const { fields, isNoteFull } = applyReading(applied, before, garage);
-    setIsAllStored(store(fields) && !isNoteFull);
+    setIsAllStored(onStore(fields) && !isNoteFull);
     setLine({ before, readings, applied, isNoteFull });
   }
 

@@ -6,8 +6,8 @@ import { LABELS } from "./line/tables/labels";
 import { codeFor } from "./line/values";
 import { isIn, isShortCode, matches, ordinalValue } from "./line/vocabulary";
 
-/** "3rd floor" is level 3 and "ground floor" is G, as they are in a line. */
-function readLabelled(part, typed, words) {
+/** "3rd floor" is level 3 and "ground" is G, as they are in a line. */
+function readValue(part, typed, words) {
   const isLabel = (word) => isIn(word, LABELS[part]);
   const rest = dropLastWhile(
     words.slice(takeWhile(words, isLabel).length),
@@ -18,6 +18,9 @@ function readLabelled(part, typed, words) {
   const code = codeFor(part, rest);
   if (code?.size === rest.length) return code.value;
   if (rest.length === 1 && ordinalValue(rest[0])) return ordinalValue(rest[0]);
+
+  // Pillars have no names, so "Post Office" is not post "Office".
+  if (part === "pillar" && !words.some(({ key }) => key === part)) return typed;
 
   const start = isLabel(words[0]) ? rest[0].start : 0;
   const end = isLabel(words.at(-1)) ? rest.at(-1).end : typed.length;
@@ -39,11 +42,11 @@ function upperCaseCode(text) {
 export function readPart(part, text) {
   const typed = text.replace(/[\s\ufffc]+/g, " ").trim();
   const words = joinPhrases(splitWords(typed));
-  const hasLabel = [words[0], words.at(-1)].some((word) =>
-    isIn(word, LABELS[part]),
-  );
+  // A mark with no label beside it belongs to the value, as in "+1".
+  const isAllWords = words[0]?.start === 0 && words.at(-1).end === typed.length;
+  const hasLabel = words.some((word) => isIn(word, LABELS[part]));
   const value = upperCaseCode(
-    hasLabel ? readLabelled(part, typed, words) : typed,
+    isAllWords || hasLabel ? readValue(part, typed, words) : typed,
   );
   // The L of "L3" is the label too.
   return part === "level" ? value.replace(/^L(?=\d)/, "") : value;

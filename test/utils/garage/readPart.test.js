@@ -29,6 +29,15 @@ test.each([
   expect(readPart(part, text)).toBe("");
 });
 
+test.each([
+  ["ground", "G"],
+  ["roof", "Roof"],
+  ["three", "3"],
+  ["minus two", "-2"],
+])("reads the level %j as a line does", (text, value) => {
+  expect(readPart("level", text)).toBe(value);
+});
+
 test("keeps another part's label", () => {
   expect(readPart("level", "Bay 3")).toBe("Bay 3");
 });
@@ -44,7 +53,9 @@ test.each([
   ["level", "Daisy"],
   ["level", "2.5"],
   ["level", "Levelland"],
-  ["level", "Mezzanine"],
+  ["level", "+1"],
+  ["level", "3?"],
+  ["pillar", "Post Office"],
   ["level", "地下2階"],
   ["section", "Rowan"],
   ["section", "👨‍👩‍👧"],
