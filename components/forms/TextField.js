@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { TextInput, useTheme } from "react-native-paper";
 import { radius, space, TOUCH_TARGET } from "../../src/theme/sizes";
 import AppText from "../AppText";
-import AskBeforeLeaving from "./AskBeforeLeaving";
+import { useReportedError } from "./AskBeforeLeaving";
 import FieldError from "./FieldError";
 
 /** A captioned box whose text and error come from Formik. */
@@ -18,6 +18,7 @@ export default function TextField({
   const { colors } = useTheme();
   const [field, meta, helpers] = useField(name);
   const error = meta.error ?? problem;
+  useReportedError(error);
 
   function handleChangeText(text) {
     helpers.setValue(text);
@@ -43,7 +44,6 @@ export default function TextField({
         {...props}
       />
       <FieldError message={error} />
-      {error && <AskBeforeLeaving reason={error} />}
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import { useSelector } from "react-redux";
 import Button from "../../../components/Button";
+import AskBeforeLeaving from "../../../components/forms/AskBeforeLeaving";
 import Screen from "../../../components/Screen";
 import { useAccess } from "../../hooks/useAccess";
 import { selectActiveSpot } from "../../redux/activeSpotSlice";
@@ -44,7 +45,9 @@ export default function SpotDetailScreen({ navigation }) {
       }
     >
       <PositionStatus spot={spot} />
-      <GarageEditor spot={spot} />
+      <AskBeforeLeaving>
+        <GarageEditor spot={spot} />
+      </AskBeforeLeaving>
       <PhotosSection spot={spot} isCameraRefused={cameraAccess === "refused"} />
       <MeterSection spot={spot} />
       <PositionCard spot={spot} />
