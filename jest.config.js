@@ -16,12 +16,6 @@ const packagesToTransform = [
 const projectFor = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  resolver: "react-native-worklets/jest/resolver",
-  // As Metro does. Babel finds no worklets in the CommonJS build.
-  moduleNameMapper: {
-    "^react-native-gesture-handler/ReanimatedSwipeable$":
-      "react-native-gesture-handler/src/components/ReanimatedSwipeable",
-  },
   setupFiles: ["react-native-gesture-handler/jestSetup"],
   setupFilesAfterEnv: ["<rootDir>/test/support/setup.js"],
   testMatch: ["<rootDir>/test/**/*.test.js"],

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
-import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
+// Not ReanimatedSwipeable: Reanimated alone would put the bundles over their limit.
+import { Swipeable } from "react-native-gesture-handler";
 import { space } from "../src/theme/sizes";
 import Button from "./Button";
 

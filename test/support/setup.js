@@ -1,7 +1,5 @@
 import * as fc from "fast-check";
-import { setUpTests } from "react-native-reanimated";
 
-setUpTests();
 fc.configureGlobal({ seed: 42 });
 
 // FlashList 2.0.2's own jestSetup is broken, and rows need a size to be drawn.
