@@ -2,7 +2,7 @@ import { turnBetween, wrapDegrees } from "./angles";
 
 const RESTING_CUTOFF_HZ = 0.02;
 const LAG_CUTOFF_HZ = 0.3;
-const LAG_FOR_ONE_HZ_DEG = 15;
+const LAG_FOR_ONE_HZ_DEG = 16;
 
 /** How far a low-pass filter moves toward its input in the given time. */
 const share = (cutoffHz, seconds) =>
@@ -25,7 +25,8 @@ export function createHeadingSmoother() {
 
     const turn = turnBetween(heading, degrees);
     lag += (turn - lag) * share(LAG_CUTOFF_HZ, seconds);
-    const cutoffHz = RESTING_CUTOFF_HZ + (lag / LAG_FOR_ONE_HZ_DEG) ** 2;
+    const cutoffHz =
+      RESTING_CUTOFF_HZ + Math.abs(lag / LAG_FOR_ONE_HZ_DEG) ** 3;
     heading = wrapDegrees(heading + turn * share(cutoffHz, seconds));
     return heading;
   };
