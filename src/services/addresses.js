@@ -65,11 +65,12 @@ export function startAddressLookup(store, device) {
       if (isOvertaken) return;
       const address = await askGeocoder(device, currentSpot());
       if (isOvertaken) return;
-      // Set before the change, which cancels it if the address is settled.
-      cancelRetry = device.clock.after(RETRY_AFTER_MS, queueAttempt);
       const changes = afterAttempt(currentSpot(), address);
       // A full phone cannot count attempts, and would retry without end.
-      if (!store.dispatch(changeSpot(id, changes))) cancelRetry();
+      if (!store.dispatch(changeSpot(id, changes))) return;
+      if (changes.geocodeState === "pending") {
+        cancelRetry = device.clock.after(RETRY_AFTER_MS, queueAttempt);
+      }
     }
 
     function queueAttempt() {

@@ -4,6 +4,7 @@ import AskBeforeLeaving from "../../../components/forms/AskBeforeLeaving";
 import Screen from "../../../components/Screen";
 import { useAccess } from "../../hooks/useAccess";
 import { selectActiveSpot } from "../../redux/activeSpotSlice";
+import { isWeak } from "../../utils/geo/position";
 import GarageEditor from "../garage/GarageEditor";
 import PhotoButton from "../photos/PhotoButton";
 import PhotosSection from "../photos/PhotosSection";
@@ -51,7 +52,7 @@ export default function SpotDetailScreen({ navigation }) {
       <PhotosSection spot={spot} isCameraRefused={cameraAccess === "refused"} />
       <MeterSection spot={spot} />
       <PositionCard spot={spot} />
-      <UpdatePositionButton spot={spot} />
+      {isWeak(spot) && <UpdatePositionButton />}
     </Screen>
   );
 }

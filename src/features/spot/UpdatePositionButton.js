@@ -5,14 +5,12 @@ import Row from "../../../components/Row";
 import { useAccess } from "../../hooks/useAccess";
 import { selectLocating } from "../../redux/activeSpotSlice";
 import { updatePosition } from "../../services/locator";
-import { isWeak } from "../../utils/geo/position";
 import LocationBanner from "../save/LocationBanner";
 
-export default function UpdatePositionButton({ spot }) {
+export default function UpdatePositionButton() {
   const dispatch = useDispatch();
   const isLocating = useSelector(selectLocating) !== null;
   const [access, requestAccess] = useAccess("location");
-  if (!isWeak(spot)) return null;
 
   return (
     <>
