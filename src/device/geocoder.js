@@ -1,9 +1,9 @@
 import * as Location from "expo-location";
 
-const join = (parts, separator) => parts.filter(Boolean).join(separator);
+import { joinFilled } from "../utils/text";
 
 function streetLine({ street, streetNumber, name }) {
-  if (street) return join([streetNumber, street], " ");
+  if (street) return joinFilled([streetNumber, street], " ");
   // Android often gives the bare house number as the place's name.
   return name === streetNumber ? null : name;
 }
@@ -11,7 +11,7 @@ function streetLine({ street, streetNumber, name }) {
 function shortAddress(place) {
   const line = streetLine(place);
   const town = place.city || place.district || place.subregion || place.region;
-  return line === town ? town : join([line, town], ", ");
+  return line === town ? town : joinFilled([line, town], ", ");
 }
 
 export const geocoder = {

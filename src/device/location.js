@@ -2,6 +2,7 @@ import * as Linking from "expo-linking";
 import * as Location from "expo-location";
 import { Platform } from "react-native";
 
+import { wrapDegrees } from "../utils/geo/angles";
 import { accessAfterAsking, accessBeforeAsking } from "./access";
 import { ignoreFailure } from "./ignoreFailure";
 import { watchSensor } from "./watchSensor";
@@ -55,7 +56,7 @@ function toFix({ coords, timestamp }) {
 function toDegrees({ trueHeading, magHeading }) {
   // Android adds the declination without wrapping, so other negatives are real.
   const degrees = trueHeading === UNKNOWN_HEADING ? magHeading : trueHeading;
-  return (degrees + 360) % 360;
+  return wrapDegrees(degrees);
 }
 
 function watchFixes(preset, onFix) {

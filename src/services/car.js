@@ -1,31 +1,28 @@
 import { selectCar } from "../redux/settingsSlice";
 import { readLastSavedSpot } from "../storage/spotStorage";
-import { isAudioOnly } from "../utils/car";
-import { HOUR, MINUTE, SECOND } from "../utils/time";
+import { FLAPPING_MS, isAudioOnly } from "../utils/car";
+import { HOUR, SECOND } from "../utils/time";
 import { watchSpotEntry } from "./spotEntry";
 import { stopAll, watchState } from "./watchState";
 
 /** A link that comes back sooner was a glitch, not the end of a drive. */
 const GLITCH_MS = 2 * SECOND;
-/** Disconnects this close together are one flapping connection. */
-const FLAPPING_MS = MINUTE;
 const OLDEST_DISCONNECT_MS = HOUR;
-
-const isWorthOffering =
-  ({ deviceId, at }) =>
-  (dispatch, getState, { clock, records }) => {
-    const car = selectCar(getState());
-    if (car?.deviceId !== deviceId || car.mode === "off") return false;
-    if (clock.now() - at > OLDEST_DISCONNECT_MS) return false;
-
-    const lastSaved = readLastSavedSpot(records);
-    return !lastSaved || at >= Date.parse(lastSaved.savedAt);
-  };
 
 function selectWatchedCarId(state) {
   const car = selectCar(state);
   return car && car.mode !== "off" ? car.deviceId : null;
 }
+
+const isWorthOffering =
+  ({ deviceId, at }) =>
+  (dispatch, getState, { clock, records }) => {
+    if (deviceId !== selectWatchedCarId(getState())) return false;
+    if (clock.now() - at > OLDEST_DISCONNECT_MS) return false;
+
+    const lastSaved = readLastSavedSpot(records);
+    return !lastSaved || at >= Date.parse(lastSaved.savedAt);
+  };
 
 /** Opens the Save route once for each time that the chosen car disconnects. */
 export function startCarWatcher(store, device, navigator) {
@@ -81,6 +78,7 @@ export function startCarWatcher(store, device, navigator) {
     /** For the link, which iOS may hold back until the phone is unlocked. */
     reportUntimedDisconnect() {
       const deviceId = selectWatchedCarId(store.getState());
+      if (!deviceId) return;
       handleDisconnect({ deviceId, at: clock.now(), isTimed: false });
     },
     stop: stopAll([

@@ -1,11 +1,11 @@
 import * as Notifications from "expo-notifications";
 
+import { FLAPPING_MS } from "../../utils/car";
 import { appState } from "../appState";
 import { ignoreFailure } from "../ignoreFailure";
 import { keyValue } from "../keyValue";
 
 const NOTIFICATION_ID = "car-disconnected";
-const FLAP_MS = 60_000;
 
 function notify({ isSilent }) {
   Notifications.scheduleNotificationAsync({
@@ -39,7 +39,7 @@ export function createDisconnectKeeper() {
   return {
     keep(deviceId) {
       const at = Date.now();
-      const isFlapping = at - lastDropAt < FLAP_MS;
+      const isFlapping = at - lastDropAt < FLAPPING_MS;
       lastDropAt = at;
 
       try {

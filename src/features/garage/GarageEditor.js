@@ -8,6 +8,7 @@ import { useDevice } from "../../context/DeviceContext";
 import { toastShown } from "../../redux/toastSlice";
 import { changeSpot } from "../../services/changeSpot";
 import { space } from "../../theme/sizes";
+import { fitsLimit } from "../../utils/garage/code";
 import {
   cursorAt,
   pressKey,
@@ -17,11 +18,7 @@ import {
   changesForVisit,
   withLevelColor,
 } from "../../utils/garage/recallGarage";
-import {
-  fitsLimit,
-  limitMessage,
-  textSchema,
-} from "../../utils/garage/schemas";
+import { limitMessage, textSchema } from "../../utils/garage/schemas";
 import { speakCode } from "../../utils/garage/wordCode";
 import GarageLine from "./GarageLine";
 import PartKeys from "./PartKeys";

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { applyReading, lineFieldsOf } from "../../utils/garage/applyReading";
+import { fitsLimit } from "../../utils/garage/code";
 import { readGarageLine } from "../../utils/garage/readGarageLine";
-import { fitsLimit } from "../../utils/garage/schemas";
 
 // `before` holds the spot's fields as they were when the line was begun.
 const NO_LINE = {

@@ -1,5 +1,5 @@
-import { countCharacters, joinFilled } from "../text";
-import { LIMITS } from "./code";
+import { joinFilled } from "../text";
+import { fitsLimit } from "./code";
 import { CUT_MARK } from "./readGarageLine";
 import { withLevelColor } from "./recallGarage";
 
@@ -16,8 +16,7 @@ export function lineFieldsOf(spot) {
 export function applyReading(reading, before, garage) {
   const { note: words = "", ...code } = reading;
   const note = joinFilled([before.note, words], ", ");
-  const isNoteFull =
-    words.endsWith(CUT_MARK) || countCharacters(note) > LIMITS.note;
+  const isNoteFull = words.endsWith(CUT_MARK) || !fitsLimit("note", note);
 
   const fields = {
     ...before,

@@ -1,3 +1,5 @@
+import { countCharacters } from "../text";
+
 /** The parts of a garage code, in the order that a sign shows them. */
 export const PARTS = ["level", "section", "pillar"];
 
@@ -26,6 +28,8 @@ export const LIMITS = {
   note: 200,
   line: 300,
 };
+
+export const fitsLimit = (name, text) => countCharacters(text) <= LIMITS[name];
 
 export const filledParts = (code) => PARTS.filter((part) => code[part]);
 

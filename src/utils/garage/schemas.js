@@ -1,12 +1,9 @@
 import { string } from "yup";
-import { countCharacters } from "../text";
-import { LIMITS } from "./code";
+import { fitsLimit, LIMITS } from "./code";
 import { readPart } from "./readPart";
 
 export const limitMessage = (name) =>
   `The ${name} holds up to ${LIMITS[name]} characters.`;
-
-export const fitsLimit = (name, text) => countCharacters(text) <= LIMITS[name];
 
 export const textSchema = (name) =>
   string().test(

@@ -1,5 +1,4 @@
-import { countCharacters } from "../../text";
-import { filledParts, LIMITS, PARTS } from "../code";
+import { filledParts, fitsLimit, PARTS } from "../code";
 import { POSSIBLE } from "./trust";
 
 /** How many drafts are carried from one piece to the next. */
@@ -19,9 +18,7 @@ function keepsSignOrder(draft, piece, meaning) {
 
 const fits = (draft, piece, meaning) =>
   Object.keys(meaning).every((field) => !draft.code[field]) &&
-  filledParts(meaning).every(
-    (part) => countCharacters(meaning[part]) <= LIMITS[part],
-  ) &&
+  filledParts(meaning).every((part) => fitsLimit(part, meaning[part])) &&
   keepsSignOrder(draft, piece, meaning);
 
 function withMeaning(draft, piece, meaning) {

@@ -1,4 +1,4 @@
-import { hasCode, LIMITS } from "../code";
+import { fitsLimit, hasCode } from "../code";
 import { wordCode } from "../wordCode";
 import { partLabelledBy } from "./vocabulary";
 
@@ -12,7 +12,7 @@ export function readOwnWording(line) {
   const code = {};
   for (const [, label, value] of line.matchAll(LABEL_AND_KEYED_VALUE)) {
     const part = partLabelledBy({ key: label.toLowerCase() });
-    if (part && value.length <= LIMITS[part]) code[part] = value;
+    if (part && fitsLimit(part, value)) code[part] = value;
   }
   const isOwn = line === wordCode(code) || line === wordCode(code, " ");
   return isOwn && hasCode(code) ? [code] : [];

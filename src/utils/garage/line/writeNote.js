@@ -1,5 +1,5 @@
-import { countCharacters, joinFilled } from "../../text";
-import { LIMITS } from "../code";
+import { joinFilled } from "../../text";
+import { fitsLimit, LIMITS } from "../code";
 import { clauseBefore, dropLastWhile } from "./scan";
 import { LINKS } from "./tables/context";
 import { isFiller, isIn } from "./vocabulary";
@@ -55,7 +55,7 @@ export function writeNote(line, words, usedPieces) {
 
 /** Cuts a long note after a whole word, and so never inside a character. */
 export function cutNote(note) {
-  if (countCharacters(note) <= LIMITS.note) return note;
+  if (fitsLimit("note", note)) return note;
   const room = LIMITS.note - CUT_MARK.length;
   return note.slice(0, note.lastIndexOf(" ", room - 1) + 1) + CUT_MARK;
 }
