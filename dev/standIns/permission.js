@@ -3,9 +3,8 @@ import { Platform } from "react-native";
 const isAndroid = Platform.OS === "android";
 
 export function createPermission(world, name, appState) {
-  async function ask() {
-    // Android pauses the app for as long as its question shows.
-    if (isAndroid) appState.setInFront(false);
+  async function askIfUnasked() {
+    if (world[name] !== "unasked") return world[name];
     const answer = await Promise.resolve(world.answerWhenAsked);
     world.asked.push(name);
 
@@ -13,14 +12,18 @@ export function createPermission(world, name, appState) {
     const timesAsked = world.asked.filter((asked) => asked === name).length;
     const willAskAgain = isAndroid && answer === "refused" && timesAsked < 2;
     if (!willAskAgain) world[name] = answer;
-
-    if (isAndroid) appState.setInFront(true);
     return answer;
   }
 
   return {
     getAccess: async () => world[name],
-    requestAccess: async () =>
-      world[name] === "unasked" ? ask() : world[name],
+    // Expo hands even an answered request to Android, which can pause the app.
+    async requestAccess() {
+      const pausesApp = isAndroid && appState.isInFront();
+      if (pausesApp) appState.setInFront(false);
+      const answer = await askIfUnasked();
+      if (pausesApp) appState.setInFront(true);
+      return answer;
+    },
   };
 }

@@ -174,3 +174,15 @@ test("each key holds a prompt back for longer", async () => {
 
   expect(heading("Your spot")).toBeOnTheScreen();
 });
+
+test.each([
+  ["no car is set up", null],
+  ["the mode is off", { ...CAR, mode: "off" }],
+])("the automation's link does nothing when %s", async (_, car) => {
+  const { device } = await launch({ settings: { car } });
+
+  await happen(() => device.links.send("pillarmark://car-disconnected"));
+  await wait(3 * SECOND);
+
+  expect(heading("No car saved yet")).toBeOnTheScreen();
+});

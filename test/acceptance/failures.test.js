@@ -1,3 +1,4 @@
+import { useEffect } from "react";
 import {
   button,
   heading,
@@ -11,6 +12,11 @@ import { CODE, parkedSpot } from "../support/stored";
 
 function BrokenView() {
   throw new Error("The native view failed.");
+}
+
+function BusyCamera({ onError }) {
+  useEffect(onError);
+  return null;
 }
 
 const launchParkedWith = (views, setup) =>
@@ -54,4 +60,12 @@ describe("a screen that throws", () => {
 
     expect(button("Find My Car")).toBeEnabled();
   });
+});
+
+test("a camera that cannot start says so", async () => {
+  await launchParkedWith({ CameraView: BusyCamera });
+
+  await tap(/^Spot details/, "Add photo");
+
+  expect(heading("The camera didn't start")).toBeOnTheScreen();
 });

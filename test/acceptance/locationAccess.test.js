@@ -18,17 +18,25 @@ test("one sentence comes before the first request for location", async () => {
   expect(world.asked).toEqual([]);
 });
 
-test("refused location saves nothing, and leads to the phone's settings", async () => {
-  const { world } = await launch({
-    location: "unasked",
-    answerWhenAsked: "refused",
+describe("refused location", () => {
+  const setup = { location: "unasked", answerWhenAsked: "refused" };
+
+  test("saves nothing", async () => {
+    const { world } = await launch(setup);
+
+    await tap("Park Here", "Continue", "Open settings");
+
+    expect(storedSpotIds(world)).toEqual([]);
+    expect(offer("Save anyway")).toBeNull();
   });
 
-  await tap("Park Here", "Continue", "Open settings");
+  test("leads to the phone's settings", async () => {
+    const { world } = await launch(setup);
 
-  expect(storedSpotIds(world)).toEqual([]);
-  expect(offer("Save anyway")).toBeNull();
-  expect(world.handedOver).toEqual(["app settings"]);
+    await tap("Park Here", "Continue", "Open settings");
+
+    expect(world.handedOver).toEqual(["app settings"]);
+  });
 });
 
 test("the save goes on once location is allowed in the phone's settings", async () => {

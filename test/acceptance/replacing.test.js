@@ -21,7 +21,7 @@ test("Park Here asks before replacing a spot, and shows its code", async () => {
   await tap("Park Here");
 
   expect(
-    heading(/^Replace current spot saved at 0?8:00(.AM)?\?$/),
+    heading(/^Replace current spot saved at 8:00.AM\?$/),
   ).toBeOnTheScreen();
   expect(picture("Level 3, section C, pillar 42.")).toBeOnTheScreen();
 });

@@ -82,15 +82,21 @@ test("an accuracy of 60 m shows the weak-signal banner and is marked fallback", 
   expect(device.haptics.felt).toEqual(["warning"]);
 });
 
-test("Home says that a weak spot is weak, and only near its address", async () => {
-  await launch({ accuracyM: 60 });
+describe("after a weak save, Home", () => {
+  beforeEach(async () => {
+    await launch({ accuracyM: 60 });
+    await tap("Park Here");
+    await wait(11 * SECOND);
+    await tap("Done");
+  });
 
-  await tap("Park Here");
-  await wait(11 * SECOND);
-  await tap("Done");
+  test("says that it is weak", () => {
+    expect(text("Weak GPS, ±60 m")).toBeOnTheScreen();
+  });
 
-  expect(text("Weak GPS, ±60 m")).toBeOnTheScreen();
-  expect(text(`Near ${ADDRESS}`)).toBeOnTheScreen();
+  test("places the car only near the address", () => {
+    expect(text(`Near ${ADDRESS}`)).toBeOnTheScreen();
+  });
 });
 
 test("with no fresh fix, the last known one counts 5 m worse for each second of age", async () => {

@@ -54,6 +54,14 @@ describe("distance and minutes", () => {
     expect(text(/^7 min walk/)).toBeOnTheScreen();
   });
 
+  test("an unreachable router leaves the estimate", async () => {
+    await findFrom(100, {}, (device) => {
+      device.router = createRouter(null);
+    });
+
+    expect(text(/^2 min walk/)).toBeOnTheScreen();
+  });
+
   test("being offline hides only the minutes", async () => {
     await findFrom(100, { isOnline: false });
 

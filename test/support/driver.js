@@ -16,7 +16,7 @@ jest.useFakeTimers({
 let runningDevice = null;
 
 /** Starts the app on a phone. `prepare` gets its device first. */
-export async function start(world, prepare) {
+async function start(world, prepare) {
   runningDevice = createStandIns(world);
   prepare?.(runningDevice);
   const App = createApp(runningDevice);
